@@ -1,0 +1,6 @@
+export interface ToastContent {
+  tone: 'done' | 'problem';
+  title: string;
+  detail?: string;
+  onUndo?: () => void;
+}

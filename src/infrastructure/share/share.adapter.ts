@@ -1,0 +1,14 @@
+import { Share, type ShareAction } from 'react-native';
+import type { ShareSheet } from './share.types';
+
+export const deviceShareSheet: ShareSheet = {
+  async open(text) {
+    try {
+      // A browser resolves with nothing, and rejects with AbortError on cancel.
+      const result: ShareAction | undefined = await Share.share({ message: text });
+      return result?.action === 'dismissedAction' ? 'cancelled' : 'shared';
+    } catch (error) {
+      return error instanceof Error && error.name === 'AbortError' ? 'cancelled' : 'unavailable';
+    }
+  },
+};

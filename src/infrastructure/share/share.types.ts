@@ -1,0 +1,6 @@
+export type ShareResult = 'shared' | 'cancelled' | 'unavailable';
+
+export interface ShareSheet {
+  /** May never settle on iOS, so no screen waits for it. */
+  open(text: string): Promise<ShareResult>;
+}
