@@ -29,3 +29,9 @@ export function pluralise(count: number, noun: string): string {
 export function quoteAll(names: readonly string[]): string {
   return names.map((name) => `"${name}"`).join(', ');
 }
+
+/** "A, B and 3 more" */
+export function listFirst(names: readonly string[], count: number): string {
+  const rest = names.length - count;
+  return names.slice(0, count).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}

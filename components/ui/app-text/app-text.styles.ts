@@ -1,0 +1,3 @@
+import { makeStyles } from '@/hooks/make-styles';
+
+export const useStyles = makeStyles(({ type }) => type);

@@ -1,0 +1,17 @@
+import { makeStyles } from '@/hooks/make-styles';
+
+export const useStyles = makeStyles(({ colors, size, space, stroke, type }) => ({
+  field: { backgroundColor: colors.surface, fontSize: type.body.fontSize },
+  oneLine: { height: size.field },
+  attention: { borderWidth: stroke.thick },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, minWidth: 0 },
+  textArea: {
+    height: size.textArea,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    lineHeight: type.body.lineHeight,
+  },
+  notes: { flexDirection: 'row', gap: space.sm, padding: space.xs },
+  note: { flex: 1 },
+}));

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { AppText } from '../app-text/app-text';
+import { Tappable } from '../tappable/tappable';
+import { useStyles } from './toggle.styles';
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onToggle: () => void;
+}
+
+/** The label and the switch are one control, since a switch alone is too small for a thumb. */
+export function Toggle({ label, value, onToggle }: ToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="switch"
+      label={label}
+      aria-checked={value}
+      style={styles.toggle}
+      onPress={onToggle}
+    >
+      <View aria-hidden inert style={styles.picture}>
+        <Switch value={value} />
+      </View>
+      <AppText variant="help" style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}

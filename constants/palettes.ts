@@ -1,0 +1,48 @@
+export const dayColors = {
+  background: '#F5F7FB',
+  surface: '#FFFFFF',
+  primary: '#123C8C',
+  onPrimary: '#FFFFFF',
+  tint: '#E3EBFA',
+  text: '#1A2236',
+  quiet: '#566078',
+  divider: '#D5DBE8',
+  outline: '#6B758D',
+  done: '#0B7A53',
+  warning: '#7A4B00',
+  warningTint: '#FFF0CC',
+  danger: '#B3261E',
+  toast: '#1A2236',
+  onToast: '#F2F5FC',
+  toastAccent: '#8FC5FF',
+  toastAlert: '#FFD27A',
+  pressed: 'rgba(18, 60, 140, 0.14)',
+  scrim: 'rgba(13, 19, 33, 0.55)',
+  shadow: 'rgba(13, 19, 33, 0.25)',
+};
+
+export type Colors = typeof dayColors;
+export type ColorName = keyof Colors;
+
+export const nightColors: Colors = {
+  background: '#131A2B',
+  surface: '#1F283F',
+  primary: '#6DB3FF',
+  onPrimary: '#0B1426',
+  tint: '#263A5E',
+  text: '#F2F5FC',
+  quiet: '#A5AFC8',
+  divider: '#35405C',
+  outline: '#8792AE',
+  done: '#4AD6A0',
+  warning: '#FFD27A',
+  warningTint: '#453612',
+  danger: '#FF9D94',
+  toast: '#E3EBFA',
+  onToast: '#1A2236',
+  toastAccent: '#123C8C',
+  toastAlert: '#9C2019',
+  pressed: 'rgba(109, 179, 255, 0.2)',
+  scrim: 'rgba(3, 6, 14, 0.7)',
+  shadow: 'rgba(0, 0, 0, 0.5)',
+};

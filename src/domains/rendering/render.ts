@@ -1,0 +1,60 @@
+import { placeholderProblem } from '../inputs/placeholder';
+import { typedValue, type Values } from '../jobs/values';
+import type { InputField } from '../library/library.types';
+import { includesName, tidyName } from '../library/names';
+import { findInput, tokenise } from './tags';
+
+export interface MessagePart {
+  kind: 'plain' | 'value' | 'missing' | 'unknown';
+  text: string;
+}
+
+export interface Message {
+  text: string;
+  parts: MessagePart[];
+  /** Inputs with neither a value nor a default, each once. */
+  missing: InputField[];
+  /** Names in braces that match no input but look as if they were meant to, each once. */
+  unknown: string[];
+}
+
+/** A name that an input could have, or a real one with stray punctuation: Customer_Name. */
+function looksLikeTag(name: string, inputs: readonly InputField[]): boolean {
+  return !placeholderProblem(name) || Boolean(findInput(inputs, name.replace(/\p{P}/gu, ' ')));
+}
+
+export function renderScript(
+  content: string,
+  inputs: readonly InputField[],
+  values: Values,
+): Message {
+  const missing = new Set<InputField>();
+  const unknown: string[] = [];
+
+  const parts = tokenise(content).map(({ text, name }): MessagePart => {
+    if (!name) return { kind: 'plain', text };
+
+    const input = findInput(inputs, name);
+    if (input) {
+      const value = typedValue(values, input.id).trim() || input.defaultValue?.trim();
+      if (value) return { kind: 'value', text: value };
+      missing.add(input);
+      return { kind: 'missing', text };
+    }
+
+    const tidied = tidyName(name);
+    if (!looksLikeTag(tidied, inputs)) return { kind: 'plain', text };
+    if (!includesName(unknown, tidied)) unknown.push(tidied);
+    return { kind: 'unknown', text };
+  });
+
+  return { text: parts.map((part) => part.text).join(''), parts, missing: [...missing], unknown };
+}
+
+export function isFinished(message: Message): boolean {
+  return message.missing.length === 0 && message.unknown.length === 0;
+}
+
+export function unknownTagWarning(name: string): string {
+  return `No input named "${name}"`;
+}
