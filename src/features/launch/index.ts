@@ -1,0 +1,1 @@
+export { LaunchGate } from './components/launch-gate';

@@ -1,0 +1,96 @@
+import { useId, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/app-text/app-text';
+import { IconAction } from '@/components/ui/icon-action/icon-action';
+import { Icon } from '@/components/ui/icon/icon';
+import { Tappable } from '@/components/ui/tappable/tappable';
+import { currentJob } from '@/src/domains/jobs/session';
+import { isStale } from '@/src/domains/jobs/staleness';
+import type { Script } from '@/src/domains/library/library.types';
+import { listFirst } from '@/src/domains/library/text';
+import { isFinished, type Message } from '@/src/domains/rendering/render';
+import { useMessage } from '../../hooks/use-message.hook';
+import { useSend } from '../../hooks/use-send.hook';
+import { useSession, useSessionAccess } from '../../hooks/use-session.hook';
+import { MessageText } from '../message-text/message-text';
+import { useStyles } from './script-button.styles';
+
+interface ScriptButtonProps {
+  script: Script;
+  onOpen: (script: Script) => void;
+}
+
+const TICK_LABEL = 'Used in this job';
+
+function describeLack({ missing, unknown }: Message): string | undefined {
+  if (missing.length > 0)
+    return `needs ${listFirst(
+      missing.map((input) => input.placeholder),
+      2,
+    )}`;
+  return unknown.length > 0 ? 'has an unknown tag' : undefined;
+}
+
+export function ScriptButton({ script, onOpen }: ScriptButtonProps): ReactNode {
+  const styles = useStyles();
+  const id = useId();
+  const session = useSessionAccess();
+  const { message } = useMessage(script);
+  const { copy } = useSend(script.id, message.text);
+  const [isTicked, showsPreview] = useSession(({ ticks, showScripts }) => [
+    ticks?.includes(script.id) ?? false,
+    showScripts,
+  ]);
+  const lack = describeLack(message);
+
+  async function copyAtOnce(): Promise<void> {
+    const isSafe = isFinished(message) && !isStale(currentJob(session.read()));
+    if (!isSafe || !(await copy())) onOpen(script);
+  }
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.buttons}>
+        <Tappable
+          label={script.buttonTitle}
+          // Browsers read the first of these, and phones the second.
+          aria-describedby={`${id}-tick ${id}-lack`}
+          accessibilityHint={[isTicked && TICK_LABEL, lack].filter(Boolean).join(', ')}
+          style={styles.open}
+          onPress={() => onOpen(script)}
+        >
+          <View style={styles.heading}>
+            <AppText variant="strong" style={styles.shrinking}>
+              {script.buttonTitle}
+            </AppText>
+            {isTicked && (
+              <View id={`${id}-tick`} role="img" aria-label={TICK_LABEL}>
+                <Icon name="checkmark-circle" color="done" size="sm" />
+              </View>
+            )}
+          </View>
+          {lack && (
+            <AppText id={`${id}-lack`} variant="caption" color="quiet" style={styles.shrinking}>
+              {lack}
+            </AppText>
+          )}
+        </Tappable>
+        <IconAction
+          label={`Copy ${script.buttonTitle}`}
+          icon="copy-outline"
+          style={styles.copy}
+          onPress={copyAtOnce}
+        />
+      </View>
+      {showsPreview && (
+        <MessageText
+          testID="script-preview"
+          message={message}
+          variant="help"
+          color="quiet"
+          style={styles.preview}
+        />
+      )}
+    </View>
+  );
+}
