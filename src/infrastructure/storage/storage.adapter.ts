@@ -1,8 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { protect } from './protect';
 import type { KeyValueStorage } from './storage.types';
 
-export const deviceStorage: KeyValueStorage = {
+const asyncStorage: KeyValueStorage = {
   get: (key) => AsyncStorage.getItem(key),
-  multiSet: (entries) => AsyncStorage.multiSet(entries),
+  async multiSet(entries) {
+    // On a phone AsyncStorage throws at an empty list.
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+  },
   remove: (key) => AsyncStorage.removeItem(key),
 };
+
+export const deviceStorage: KeyValueStorage = protect(asyncStorage, Platform.OS);
