@@ -13,6 +13,8 @@ export const size = {
   mainTarget: 56,
   field: 52,
   textArea: 148,
+  /** Kept clear under a focused field, for its quick picks or its error, and a row of buttons. */
+  keyboardClearance: 128,
   tabBar: 58,
   dialog: 400,
   /** On a wider window the app is a centred column. */

@@ -15,7 +15,8 @@ export const typeScale = {
   label: { fontFamily: fontFamily.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamily.regular, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: fontFamily.semibold, fontSize: 11, lineHeight: 14 },
-  tiny: { fontFamily: fontFamily.semibold, fontSize: 10, lineHeight: 14, letterSpacing: -0.2 },
+  tab: { fontFamily: fontFamily.regular, fontSize: 11, lineHeight: 14 },
+  narrowTab: { fontFamily: fontFamily.regular, fontSize: 10, lineHeight: 14, letterSpacing: -0.2 },
 } as const;
 
 export type TextVariant = keyof typeof typeScale;

@@ -3,17 +3,12 @@ import { ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { ActionRow } from '../action-row/action-row';
 import { Overlay } from '../overlay/overlay';
-import type { OverlayProps } from '../overlay/overlay.types';
+import type { FrameProps } from '../overlay/overlay.types';
 import { TitleBar } from '../title-bar/title-bar';
 import { useStyles } from './dialog-frame.styles';
 
 /** Open for as long as it is mounted. */
-export function DialogFrame({
-  title,
-  onClose,
-  actions,
-  children,
-}: OverlayProps & { actions: ReactNode }): ReactNode {
+export function DialogFrame({ title, onClose, actions, children }: FrameProps): ReactNode {
   const styles = useStyles();
   return (
     <Overlay title={title} onClose={onClose}>

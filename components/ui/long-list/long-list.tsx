@@ -2,16 +2,13 @@ import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { size, space } from '@/constants/metrics';
+import { size } from '@/constants/metrics';
 import { useStyles } from './long-list.styles';
 
 export type LongListHandle = LegendListRef;
 
-// Room under a focused field for its quick picks and the button after them.
-const KEYBOARD_CLEARANCE = size.target + size.mainTarget + space.xl;
-
 function renderKeyboardAware(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />;
+  return <KeyboardAwareScrollView {...props} bottomOffset={size.keyboardClearance} />;
 }
 
 const KEYBOARD_PROPS = Platform.select({

@@ -5,3 +5,8 @@ export interface OverlayProps {
   onClose: () => void;
   children?: ReactNode;
 }
+
+export interface FrameProps extends OverlayProps {
+  /** Buttons that stay in view under the content. */
+  actions: ReactNode;
+}

@@ -1,13 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSingleRun } from '@/hooks/use-single-run.hook';
 import { AppText } from '../app-text/app-text';
 import { EmptyState } from '../empty-state/empty-state';
-import { Icon } from '../icon/icon';
+import { ListEntry } from '../list-entry/list-entry';
 import { inPortal } from '../overlay/in-portal';
 import { SearchField } from '../search-field/search-field';
 import { Sheet } from '../sheet/sheet';
-import { Tappable } from '../tappable/tappable';
 import { useStyles } from './picker-sheet.styles';
 import type { PickerOption, PickerSheetProps } from './picker-sheet.types';
 
@@ -31,24 +29,12 @@ export const PickerSheet = inPortal(function PickerSheet({
   });
 
   const renderOption = ({ item }: { item: PickerOption }): ReactElement => (
-    <Tappable
-      label={item.label}
+    <ListEntry
+      title={item.label}
+      detail={item.detail}
       selected={selectedId === undefined ? undefined : item.id === selectedId}
-      style={styles.option}
       onPress={() => pick(item.id)}
-    >
-      <View style={styles.words}>
-        <AppText variant="strong" color={item.id === selectedId ? 'primary' : 'text'}>
-          {item.label}
-        </AppText>
-        {item.detail !== undefined && (
-          <AppText variant="help" color="quiet" numberOfLines={1}>
-            {item.detail}
-          </AppText>
-        )}
-      </View>
-      {item.id === selectedId && <Icon name="checkmark" />}
-    </Tappable>
+    />
   );
 
   const isSearchable = query !== '' || options.length > SCREENFUL;

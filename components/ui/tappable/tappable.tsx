@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import { buttonSemantics } from './button-semantics';
 import { useStyles } from './tappable.styles';
 import type { TappableProps } from './tappable.types';
 
@@ -8,11 +9,7 @@ export function Tappable({ label, selected, style, ...props }: TappableProps): R
   const styles = useStyles();
   return (
     <Pressable
-      role="button"
-      aria-label={label}
-      // Browsers read the first of these, and phones the second.
-      aria-pressed={selected}
-      accessibilityState={{ selected }}
+      {...buttonSemantics(label, selected)}
       {...props}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
     />

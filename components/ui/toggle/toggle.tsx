@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useAppTheme } from '@/hooks/use-app-theme.hook';
 import { AppText } from '../app-text/app-text';
 import { Tappable } from '../tappable/tappable';
 import { useStyles } from './toggle.styles';
@@ -14,6 +15,7 @@ interface ToggleProps {
 /** The label and the switch are one control, since a switch alone is too small for a thumb. */
 export function Toggle({ label, value, onToggle }: ToggleProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useAppTheme();
   return (
     <Tappable
       role="switch"
@@ -23,7 +25,7 @@ export function Toggle({ label, value, onToggle }: ToggleProps): ReactNode {
       onPress={onToggle}
     >
       <View aria-hidden inert style={styles.picture}>
-        <Switch value={value} />
+        <Switch value={value} {...(!value && { trackColor: { false: colors.outline } })} />
       </View>
       <AppText variant="help" style={styles.label}>
         {label}

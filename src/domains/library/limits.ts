@@ -49,3 +49,7 @@ export function lengthProblem(text: string, max: number): string | undefined {
 export function requiredTextProblem(label: string, text: string, max: number): string | undefined {
   return text.trim() === '' ? `${label} is required.` : lengthProblem(text, max);
 }
+
+export function lengthCounter(text: string, max: number): string {
+  return `${formatCount(countCharacters(text))} / ${formatCount(max)}`;
+}

@@ -71,10 +71,12 @@ export function renameSection(library: Library, itemId: string, title: string): 
   return { ...library, workflowItems };
 }
 
-export function moveItem(library: Library, itemId: string, position: number): Library {
+/** Moves an item down by some places, or up by a negative number, and stops at either end. */
+export function moveItem(library: Library, itemId: string, places: number): Library {
   const moved = requireRecord(library.workflowItems, itemId);
-  const items = withoutId(itemsOf(library, moved.platformId), itemId);
-  items.splice(Math.max(position, 0), 0, moved);
+  const before = itemsOf(library, moved.platformId);
+  const items = withoutId(before, itemId);
+  items.splice(Math.max(before.indexOf(moved) + places, 0), 0, moved);
   return withItems(library, moved.platformId, items);
 }
 

@@ -7,6 +7,8 @@ export type Step = { item: WorkflowItem; title: string } & (
 
 export type WorkflowSources = Pick<Library, 'inputs' | 'scripts' | 'workflowItems'>;
 
+export type Placements = Pick<Library, 'platforms' | 'workflowItems'>;
+
 /** Leaves out an item whose record was lost with a damaged document. */
 function joinItems(items: readonly WorkflowItem[], sources: WorkflowSources): Step[] {
   const inputs = new Map(sources.inputs.map((input) => [input.id, input]));
@@ -35,16 +37,19 @@ export function inputsIn(steps: readonly Step[]): InputField[] {
   return steps.flatMap((step) => (step.kind === 'input' ? step.input : []));
 }
 
-export function stepCounts(sources: WorkflowSources): Map<string, number> {
+function tally(ids: readonly string[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { item } of joinItems(sources.workflowItems, sources)) {
-    counts.set(item.platformId, (counts.get(item.platformId) ?? 0) + 1);
-  }
+  for (const id of ids) counts.set(id, (counts.get(id) ?? 0) + 1);
   return counts;
 }
 
+/** By platform id. */
+export function stepCounts(sources: WorkflowSources): Map<string, number> {
+  return tally(joinItems(sources.workflowItems, sources).map((step) => step.item.platformId));
+}
+
 export function platformsUsing(
-  { platforms, workflowItems }: Pick<Library, 'platforms' | 'workflowItems'>,
+  { platforms, workflowItems }: Placements,
   kind: 'input' | 'script',
   refId: string,
 ): Platform[] {
@@ -55,4 +60,16 @@ export function platformsUsing(
 
 export function pointsAt(item: WorkflowItem, kind: 'input' | 'script', refId: string): boolean {
   return item.kind === kind && item.refId === refId;
+}
+
+/** By input id. An input is in a workflow at most once, so counting items counts workflows. */
+export function workflowCountsOfInputs({
+  platforms,
+  workflowItems,
+}: Placements): Map<string, number> {
+  const platformIds = new Set(platforms.map((platform) => platform.id));
+  const items = workflowItems.filter(
+    (item) => item.kind === 'input' && platformIds.has(item.platformId),
+  );
+  return tally(items.map((item) => item.refId ?? ''));
 }

@@ -30,7 +30,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
       <EmptyState
         icon="alert-circle-outline"
         title="Couldn't open your scripts"
-        help="This device's storage did not answer. Nothing has been changed."
+        help="Nothing has been changed. If this keeps happening, close the app and open it again."
         action={{ label: 'Try again', onPress: load }}
       />
     );

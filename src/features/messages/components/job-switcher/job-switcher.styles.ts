@@ -1,17 +1,20 @@
 import { makeStyles } from '@/hooks/make-styles';
 
-export const useStyles = makeStyles(({ colors, radius, space, stroke }) => ({
-  // Two always fit a row, however long their names.
+export const useStyles = makeStyles(({ colors, radius, size, space, stroke }) => ({
   job: {
     flexDirection: 'row',
     flexGrow: 1,
-    maxWidth: '48.5%',
+    flexBasis: size.target,
     overflow: 'hidden',
     borderRadius: radius.md,
     borderWidth: stroke.thin,
     borderColor: colors.outline,
   },
-  currentJob: { borderColor: colors.primary, backgroundColor: colors.primary },
-  name: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.sm },
+  currentJob: {
+    flexBasis: 2 * size.target,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  name: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs },
   text: { flexShrink: 1 },
 }));

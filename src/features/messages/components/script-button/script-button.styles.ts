@@ -1,13 +1,7 @@
 import { makeStyles } from '@/hooks/make-styles';
 
-export const useStyles = makeStyles(({ colors, radius, size, space, stroke }) => ({
-  card: {
-    overflow: 'hidden',
-    borderRadius: radius.lg,
-    borderWidth: stroke.thin,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
+export const useStyles = makeStyles(({ card, colors, size, space, stroke }) => ({
+  card,
   buttons: { flexDirection: 'row' },
   open: {
     flex: 1,

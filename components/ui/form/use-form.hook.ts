@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { useSingleRun } from '@/hooks/use-single-run.hook';
+import type { Form, FormOptions, SubmitResult } from './form.types';
+
+/** Holds a draft and its errors. It checks nothing itself: the errors come back from the save. */
+export function useForm<Draft extends Record<keyof Draft, string>>({
+  initial,
+  onSave,
+  onClose,
+}: FormOptions<Draft>): Form<Draft> {
+  const [draft, setDraft] = useState(initial);
+  const [errors, setErrors] = useState<SubmitResult['errors']>();
+
+  const submit = useSingleRun(async () => {
+    const result = await onSave(draft);
+    if (result.saved) onClose();
+    else setErrors(result.errors);
+    return result.saved;
+  });
+
+  return {
+    draft,
+    submit,
+    close: onClose,
+    isChanged: !shallow(draft, initial),
+    field: (name) => ({
+      value: draft[name],
+      error: errors?.[name],
+      onChangeText(text) {
+        setDraft((current) => ({ ...current, [name]: text }));
+        setErrors((current) => ({ ...current, [name]: undefined }));
+      },
+    }),
+  };
+}

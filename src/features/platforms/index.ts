@@ -1,0 +1,1 @@
+export { PlatformsScreen } from './screens/platforms.screen';

@@ -1,0 +1,1 @@
+export { ScriptsScreen } from './screens/scripts.screen';

@@ -1,0 +1,5 @@
+import { makeStyles } from '@/hooks/make-styles';
+
+export const useStyles = makeStyles(() => ({
+  list: { flex: 1 },
+}));
