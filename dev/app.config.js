@@ -1,5 +1,4 @@
-const { name, slug, version, orientation, userInterfaceStyle, icon, web } =
-  require('../app.json').expo;
+const { name, slug, version, orientation, userInterfaceStyle, web } = require('../app.json').expo;
 
 module.exports = {
   name,
@@ -7,6 +6,5 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  icon: `../${icon}`,
-  web: { ...web, favicon: `../${web.favicon}` },
+  web: { ...web, favicon: require.resolve(`../${web.favicon}`) },
 };

@@ -2,7 +2,7 @@ import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { size } from '@/constants/metrics';
+import { size, space } from '@/constants/metrics';
 import { useStyles } from './long-list.styles';
 
 export type LongListHandle = LegendListRef;
@@ -25,5 +25,13 @@ export function LongList<Item>(
   props: LegendListProps<Item> & { ref?: Ref<LongListHandle> },
 ): ReactNode {
   const styles = useStyles();
-  return <LegendList recycleItems={false} style={styles.list} {...KEYBOARD_PROPS} {...props} />;
+  return (
+    <LegendList
+      recycleItems={false}
+      estimatedItemSize={size.mainTarget + space.sm}
+      style={styles.list}
+      {...KEYBOARD_PROPS}
+      {...props}
+    />
+  );
 }

@@ -16,3 +16,9 @@ export function useStackedId(): string {
 export function useIsOnTop(id?: string): boolean {
   return useStack(({ ids }) => ids.at(-1) === id || (id !== undefined && !ids.includes(id)));
 }
+
+export function onOverlayClosed(listener: () => void): () => void {
+  return useStack.subscribe((stack, before) => {
+    if (stack.ids.length < before.ids.length) listener();
+  });
+}

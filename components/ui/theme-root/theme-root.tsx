@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { toPaperTheme } from '@/constants/library-themes';
 import { themes } from '@/constants/theme';
 import { AppThemeContext } from '@/hooks/use-app-theme.hook';
+import { DoubleTapShield } from '../overlay/double-tap-shield';
 import { Layer } from '../overlay/layer';
 import { ToastHost } from '../toast-host/toast-host';
 import { useStyles } from './theme-root.styles';
@@ -13,9 +14,9 @@ import { useStyles } from './theme-root.styles';
 function CentredColumn({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.window}>
+    <DoubleTapShield style={styles.window}>
       <View style={styles.column}>{children}</View>
-    </View>
+    </DoubleTapShield>
   );
 }
 

@@ -1,6 +1,7 @@
 import { makeStyles } from '@/hooks/make-styles';
 
 export const useStyles = makeStyles(({ space }) => ({
+  list: { flex: 1 },
   step: { paddingHorizontal: space.md },
   section: { paddingTop: space.md, paddingBottom: space.xs },
   // A field's label rides on its top edge.

@@ -2,6 +2,7 @@ import { memo, useCallback, useState, type ReactNode, type RefObject } from 'rea
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { LongList, type LongListHandle } from '@/components/ui/long-list/long-list';
+import { size, space } from '@/constants/metrics';
 import type { Script } from '@/src/domains/library/library.types';
 import type { Step } from '@/src/domains/workflows/workflow';
 import type { FieldChain } from '../../hooks/use-field-chain.hook';
@@ -20,6 +21,12 @@ interface StepListProps {
 const idOf = (step: Step): string => step.item.id;
 const kindOf = (step: Step): string => step.kind;
 
+/** Enough for the last section's chip to bring it to the top. No row is shorter than a target. */
+function roomAtEnd(steps: readonly Step[], listHeight: number): number {
+  const start = steps.findLastIndex((step) => step.kind === 'section');
+  return Math.max(start > 0 ? listHeight - (steps.length - start) * size.target : 0, space.md);
+}
+
 export const StepList = memo(function StepList({
   list,
   steps,
@@ -28,7 +35,14 @@ export const StepList = memo(function StepList({
 }: StepListProps) {
   const styles = useStyles();
   const [topIndex, setTopIndex] = useState(0);
-  const lastSectionIndex = steps.findLastIndex((step) => step.kind === 'section');
+  const [height, setHeight] = useState(0);
+
+  function followScroll(): void {
+    if (!list.current) return;
+    const { start, scroll, positionAtIndex } = list.current.getState();
+    // A sliver of the row above does not count: a jump can leave a fraction of a pixel of it.
+    setTopIndex(positionAtIndex(start + 1) - scroll < space.md ? start + 1 : start);
+  }
 
   const renderStep = useCallback(
     ({ item: step }: { item: Step }): ReactNode => (
@@ -52,18 +66,23 @@ export const StepList = memo(function StepList({
         topIndex={topIndex}
         onJump={(index) => list.current?.scrollToIndex({ index, animated: false })}
       />
-      <LongList
-        ref={list}
+      <View
         testID="message-list"
-        data={steps}
-        extraData={renderStep}
-        renderItem={renderStep}
-        keyExtractor={idOf}
-        getItemType={kindOf}
-        // Room under the last section, so that its chip can bring it to the top too.
-        anchoredEndSpace={lastSectionIndex > 0 ? { anchorIndex: lastSectionIndex } : undefined}
-        onFirstVisibleItemChanged={({ index }) => setTopIndex(index)}
-      />
+        style={styles.list}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        <LongList
+          ref={list}
+          data={steps}
+          extraData={renderStep}
+          renderItem={renderStep}
+          keyExtractor={idOf}
+          getItemType={kindOf}
+          contentContainerStyle={{ paddingBottom: roomAtEnd(steps, height) }}
+          onScroll={followScroll}
+          onFirstVisibleItemChanged={followScroll}
+        />
+      </View>
     </>
   );
 });
