@@ -3,8 +3,6 @@ import { PHONE, SMALL_PHONE } from '../helpers/playwright-settings';
 import { expect, test } from './helpers/app';
 import { tour } from './helpers/tour';
 
-const ANIMATIONS_MS = 400;
-
 async function seriousFaults(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -39,7 +37,6 @@ for (const [colorScheme, viewport] of [
     }) => {
       test.slow();
       await tour(app, page, async (stop) => {
-        await page.waitForTimeout(ANIMATIONS_MS);
         expect.soft(await seriousFaults(page), stop).toEqual([]);
         expect.soft(await smallTargets(page), stop).toEqual([]);
       });

@@ -1,8 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
-export type FieldHandle = Pick<TextInput, 'focus'>;
-
 type PassedProps = Pick<
   TextInputProps,
   | 'autoCapitalize'
@@ -19,18 +17,21 @@ type PassedProps = Pick<
   | 'submitBehavior'
 >;
 
-export interface TextFieldProps extends PassedProps {
-  ref?: Ref<FieldHandle>;
+export interface EntryProps extends PassedProps {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   /** Shown inside the field while it is empty. */
   hint?: string;
+  /** Controls at the end of the field, inside its outline. */
+  trailing?: ReactNode;
+}
+
+export interface TextFieldProps extends EntryProps {
   /** Shown under the field while it has no error. */
   help?: string;
   error?: string;
   counter?: string;
   needsAttention?: boolean;
-  /** Controls at the end of the field, inside its outline. */
-  trailing?: ReactNode;
 }

@@ -9,6 +9,8 @@ const CARDS: ToastConfig = {
   card: ({ isVisible, props, hide }) => isVisible && <ToastCard {...props} onDone={hide} />,
 };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 // The tab bar and the two bars that can be pinned above it.
 const BOTTOM_BARS_HEIGHT = size.tabBar + 2 * (size.target + space.md);
 
@@ -18,7 +20,8 @@ export function ToastHost(): ReactNode {
     <Toast
       config={CARDS}
       swipeable={false}
-      animationConfig={{ type: 'timing', duration: 140 }}
+      // Except on iOS, the library would slide it in on the JavaScript thread.
+      animationConfig={AT_ONCE}
       topOffset={top + space.sm}
       // The library's own keyboard handling covers iOS only.
       avoidKeyboard={false}

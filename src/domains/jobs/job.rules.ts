@@ -3,7 +3,7 @@ import { requireWithinLimit } from '../library/limits';
 import { newId, timestamp, withoutId } from '../library/records';
 import { currentJob, openJobs, withJobs } from './session';
 import { isStale } from './staleness';
-import { typedValue } from './values';
+import { typedValue, withValue } from './values';
 
 function emptyJob(): Job {
   return { id: newId(), values: {} };
@@ -21,8 +21,7 @@ export function touchJob(session: Session): Session {
 }
 
 export function setValue(session: Session, inputId: string, value: string): Session {
-  const { [inputId]: _, ...others } = session.values;
-  return touchJob({ ...session, values: value ? { ...others, [inputId]: value } : others });
+  return touchJob({ ...session, values: withValue(session.values, inputId, value) });
 }
 
 /** Takes the job's id, because a share sheet can answer after the user has moved on. */
@@ -46,10 +45,7 @@ export function clearJobs(session: Session): Session {
 
 export function dropValues(session: Session, inputId: string): Session {
   if (!openJobs(session).some((job) => typedValue(job.values, inputId))) return session;
-  return mapJobs(session, ({ values: { [inputId]: _, ...values }, ...job }) => ({
-    ...job,
-    values,
-  }));
+  return mapJobs(session, (job) => ({ ...job, values: withValue(job.values, inputId, '') }));
 }
 
 export function toggleScripts(session: Session): Session {

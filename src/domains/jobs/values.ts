@@ -11,6 +11,12 @@ export function typedValue(values: Values, inputId: string): string {
   return typeof value === 'string' ? value : '';
 }
 
+export function withValue(values: Values, inputId: string, value: string): Values {
+  const changed = { ...values, [inputId]: value };
+  if (value === '') delete changed[inputId];
+  return changed;
+}
+
 export function hasValues(job: Job): boolean {
   return Object.values(job.values).some((value) => value.trim() !== '');
 }

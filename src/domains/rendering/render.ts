@@ -9,13 +9,16 @@ export interface MessagePart {
   text: string;
 }
 
-export interface Message {
-  text: string;
-  parts: MessagePart[];
+export interface Gaps {
   /** Inputs with neither a value nor a default, each once. */
   missing: InputField[];
   /** Names in braces that match no input but look as if they were meant to, each once. */
   unknown: string[];
+}
+
+export interface Message extends Gaps {
+  text: string;
+  parts: MessagePart[];
 }
 
 /** A name that an input could have, or a real one with stray punctuation: Customer_Name. */
@@ -51,8 +54,8 @@ export function renderScript(
   return { text: parts.map((part) => part.text).join(''), parts, missing: [...missing], unknown };
 }
 
-export function isFinished(message: Message): boolean {
-  return message.missing.length === 0 && message.unknown.length === 0;
+export function isFinished({ missing, unknown }: Gaps): boolean {
+  return missing.length === 0 && unknown.length === 0;
 }
 
 export function unknownTagWarning(name: string): string {

@@ -1,10 +1,16 @@
 import { buildLibrary } from '../../helpers/build-library';
 import type { App } from './app';
 
-export const LONG_NAME = 'Weekend pool and hot tub service, Wigton';
+const ANIMATIONS_MS = 500;
+const LONG_NAME = 'Weekend pool and hot tub service, Wigton';
 
-/** Visits every tab, sheet, dialog and empty state, and calls `look` at each. */
-export async function tour(app: App, page, look: (stop: string) => Promise<void>) {
+/** Visits every tab, sheet, dialog and empty state, and calls `inspect` at each. */
+export async function tour(app: App, page, inspect: (stop: string) => Promise<void>) {
+  async function look(stop: string) {
+    await page.waitForTimeout(ANIMATIONS_MS);
+    await inspect(stop);
+  }
+
   async function lookAtOverlay(stop: string, opener: string | RegExp) {
     await app.tap(opener);
     await look(stop);

@@ -1,9 +1,9 @@
 import { useMemo, useRef } from 'react';
-import type { FieldHandle } from '@/components/ui/text-field/text-field.types';
+import type { TextInput } from 'react-native';
 import type { InputField } from '@/src/domains/library/library.types';
 
 export interface FieldChain {
-  register: (input: InputField, field: FieldHandle | null) => void;
+  register: (input: InputField, field: TextInput | null) => void;
   after: (input: InputField) => InputField | undefined;
   focus: (input: InputField) => Promise<void>;
 }
@@ -13,7 +13,7 @@ export function useFieldChain(
   inputs: readonly InputField[],
   reveal?: (input: InputField) => Promise<void>,
 ): FieldChain {
-  const fields = useRef(new Map<string, FieldHandle | null>());
+  const fields = useRef(new Map<string, TextInput | null>());
   return useMemo(
     () => ({
       register: (input, field) => void fields.current.set(input.id, field),

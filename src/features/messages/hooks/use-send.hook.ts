@@ -1,6 +1,9 @@
 import { tickScript } from '@/src/domains/jobs/job.rules';
 import { currentJob } from '@/src/domains/jobs/session';
+import type { Script } from '@/src/domains/library/library.types';
 import { excerpt } from '@/src/domains/library/text';
+import { renderScript } from '@/src/domains/rendering/render';
+import { useLibraryStore } from '@/src/domains/store/use-library.hook';
 import { useServices } from '@/src/infrastructure/services';
 import { useSessionAccess } from './use-session.hook';
 
@@ -13,17 +16,25 @@ interface Send {
   share: () => Promise<void>;
 }
 
-export function useSend(scriptId: string, text: string): Send {
+interface Outgoing {
+  text: string;
+  tick: () => void;
+}
+
+export function useSend(script: Script): Send {
   const { clipboard, shareSheet, haptics, toasts } = useServices();
+  const store = useLibraryStore();
   const session = useSessionAccess();
 
-  function tickForCurrentJob(): () => void {
-    const jobId = currentJob(session.read()).id;
-    return () => session.saveBehind((latest) => tickScript(latest, jobId, scriptId));
+  function prepare(): Outgoing {
+    const job = currentJob(session.read());
+    return {
+      text: renderScript(script.content, store.getState().library.inputs, job.values).text,
+      tick: () => session.saveBehind((latest) => tickScript(latest, job.id, script.id)),
+    };
   }
 
-  async function copy(title: string): Promise<boolean> {
-    const tick = tickForCurrentJob();
+  async function copy({ text, tick }: Outgoing, title: string): Promise<boolean> {
     try {
       await clipboard.copy(text);
     } catch {
@@ -41,11 +52,11 @@ export function useSend(scriptId: string, text: string): Send {
   }
 
   async function share(): Promise<void> {
-    const tick = tickForCurrentJob();
-    const result = await shareSheet.open(text);
-    if (result === 'shared') tick();
-    if (result === 'unavailable') await copy("Copied, as sharing isn't available here");
+    const outgoing = prepare();
+    const result = await shareSheet.open(outgoing.text);
+    if (result === 'shared') outgoing.tick();
+    if (result === 'unavailable') await copy(outgoing, "Copied, as sharing isn't available here");
   }
 
-  return { copy: () => copy('Copied'), share };
+  return { copy: () => copy(prepare(), 'Copied'), share };
 }

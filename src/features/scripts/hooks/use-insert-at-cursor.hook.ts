@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { FieldBinding } from '@/components/ui/form/form.types';
-import type { FieldHandle, TextFieldProps } from '@/components/ui/text-field/text-field.types';
+import type { TextFieldProps } from '@/components/ui/text-field/text-field.types';
 
 interface Selection {
   start: number;
@@ -17,7 +18,7 @@ interface InsertAtCursor {
 const AT_THE_END: Selection = { start: Infinity, end: Infinity };
 
 export function useInsertAtCursor({ value, onChangeText }: FieldBinding): InsertAtCursor {
-  const field = useRef<FieldHandle>(null);
+  const field = useRef<TextInput>(null);
   const current = useRef(AT_THE_END);
   const marked = useRef(AT_THE_END);
   // Set for one frame only: a selection that stays controlled fights the user's own.

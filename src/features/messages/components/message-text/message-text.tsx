@@ -1,4 +1,4 @@
-import { memo, type ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { AppText } from '@/components/ui/app-text/app-text';
 import type { Message } from '@/src/domains/rendering/render';
@@ -6,7 +6,7 @@ import { useStyles } from './message-text.styles';
 
 type MessageTextProps = ComponentProps<typeof AppText> & { message: Message };
 
-export const MessageText = memo(function MessageText({ message, ...props }: MessageTextProps) {
+export function MessageText({ message, ...props }: MessageTextProps): ReactNode {
   const styles = useStyles();
   return (
     <AppText {...props}>
@@ -21,4 +21,4 @@ export const MessageText = memo(function MessageText({ message, ...props }: Mess
       )}
     </AppText>
   );
-});
+}

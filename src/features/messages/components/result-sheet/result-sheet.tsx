@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import type { InputField, Script } from '@/src/domains/library/library.types';
 import { isFinished, unknownTagWarning, type Message } from '@/src/domains/rendering/render';
 import { useFieldChain } from '../../hooks/use-field-chain.hook';
-import { useMessage } from '../../hooks/use-message.hook';
+import { useMessage, useUsedInputs } from '../../hooks/use-message.hook';
 import { useSend } from '../../hooks/use-send.hook';
 import { JobField } from '../job-field/job-field';
 import { MessageText } from '../message-text/message-text';
@@ -32,8 +32,9 @@ export const ResultSheet = inPortal(function ResultSheet({
   onClose,
 }: ResultSheetProps) {
   const styles = useStyles();
-  const { message, used } = useMessage(script);
-  const { copy, share } = useSend(script.id, message.text);
+  const message = useMessage(script);
+  const used = useUsedInputs(script);
+  const { copy, share } = useSend(script);
 
   // A field stays once it has appeared, or it would vanish at its first key.
   const [askedIds, setAskedIds] = useState<string[]>([]);

@@ -8,8 +8,8 @@ import { currentJob } from '@/src/domains/jobs/session';
 import { isStale } from '@/src/domains/jobs/staleness';
 import type { Script } from '@/src/domains/library/library.types';
 import { listFirst } from '@/src/domains/library/text';
-import { isFinished, type Message } from '@/src/domains/rendering/render';
-import { useMessage } from '../../hooks/use-message.hook';
+import { isFinished, type Gaps } from '@/src/domains/rendering/render';
+import { useGaps, useMessage } from '../../hooks/use-message.hook';
 import { useSend } from '../../hooks/use-send.hook';
 import { useSession, useSessionAccess } from '../../hooks/use-session.hook';
 import { MessageText } from '../message-text/message-text';
@@ -22,7 +22,7 @@ interface ScriptButtonProps {
 
 const TICK_LABEL = 'Used in this job';
 
-function describeLack({ missing, unknown }: Message): string | undefined {
+function describeLack({ missing, unknown }: Gaps): string | undefined {
   if (missing.length > 0)
     return `needs ${listFirst(
       missing.map((input) => input.placeholder),
@@ -31,20 +31,34 @@ function describeLack({ missing, unknown }: Message): string | undefined {
   return unknown.length > 0 ? 'has an unknown tag' : undefined;
 }
 
+function Preview({ script }: { script: Script }): ReactNode {
+  const styles = useStyles();
+  const message = useMessage(script);
+  return (
+    <MessageText
+      testID="script-preview"
+      message={message}
+      variant="help"
+      color="quiet"
+      style={styles.preview}
+    />
+  );
+}
+
 export function ScriptButton({ script, onOpen }: ScriptButtonProps): ReactNode {
   const styles = useStyles();
   const id = useId();
   const session = useSessionAccess();
-  const { message } = useMessage(script);
-  const { copy } = useSend(script.id, message.text);
+  const gaps = useGaps(script);
+  const { copy } = useSend(script);
   const [isTicked, showsPreview] = useSession(({ ticks, showScripts }) => [
     ticks?.includes(script.id) ?? false,
     showScripts,
   ]);
-  const lack = describeLack(message);
+  const lack = describeLack(gaps);
 
   async function copyAtOnce(): Promise<void> {
-    const isSafe = isFinished(message) && !isStale(currentJob(session.read()));
+    const isSafe = isFinished(gaps) && !isStale(currentJob(session.read()));
     if (!isSafe || !(await copy())) onOpen(script);
   }
 
@@ -82,15 +96,7 @@ export function ScriptButton({ script, onOpen }: ScriptButtonProps): ReactNode {
           onPress={copyAtOnce}
         />
       </View>
-      {showsPreview && (
-        <MessageText
-          testID="script-preview"
-          message={message}
-          variant="help"
-          color="quiet"
-          style={styles.preview}
-        />
-      )}
+      {showsPreview && <Preview script={script} />}
     </View>
   );
 }

@@ -2,13 +2,15 @@ import { memo, useCallback, useState, type ReactNode, type RefObject } from 'rea
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { LongList, type LongListHandle } from '@/components/ui/long-list/long-list';
-import { size, space } from '@/constants/metrics';
+import { space } from '@/constants/metrics';
 import type { Script } from '@/src/domains/library/library.types';
 import type { Step } from '@/src/domains/workflows/workflow';
 import type { FieldChain } from '../../hooks/use-field-chain.hook';
+import { useSession } from '../../hooks/use-session.hook';
 import { JobField } from '../job-field/job-field';
 import { ScriptButton } from '../script-button/script-button';
 import { SectionChips } from '../section-chips/section-chips';
+import { estimatedRowHeight, roomAtEnd } from './step-list.layout';
 import { useStyles } from './step-list.styles';
 
 interface StepListProps {
@@ -21,12 +23,6 @@ interface StepListProps {
 const idOf = (step: Step): string => step.item.id;
 const kindOf = (step: Step): string => step.kind;
 
-/** Enough for the last section's chip to bring it to the top. No row is shorter than a target. */
-function roomAtEnd(steps: readonly Step[], listHeight: number): number {
-  const start = steps.findLastIndex((step) => step.kind === 'section');
-  return Math.max(start > 0 ? listHeight - (steps.length - start) * size.target : 0, space.md);
-}
-
 export const StepList = memo(function StepList({
   list,
   steps,
@@ -34,6 +30,7 @@ export const StepList = memo(function StepList({
   onOpenScript,
 }: StepListProps) {
   const styles = useStyles();
+  const showScripts = useSession((session) => session.showScripts);
   const [topIndex, setTopIndex] = useState(0);
   const [height, setHeight] = useState(0);
 
@@ -78,6 +75,7 @@ export const StepList = memo(function StepList({
           renderItem={renderStep}
           keyExtractor={idOf}
           getItemType={kindOf}
+          estimatedItemSize={estimatedRowHeight(steps, showScripts)}
           contentContainerStyle={{ paddingBottom: roomAtEnd(steps, height) }}
           onScroll={followScroll}
           onFirstVisibleItemChanged={followScroll}
