@@ -36,7 +36,7 @@ export const nightColors: Colors = {
   outline: '#8792AE',
   done: '#4AD6A0',
   warning: '#FFD27A',
-  warningTint: '#453612',
+  warningTint: '#3B311C',
   danger: '#FF9D94',
   toast: '#E3EBFA',
   onToast: '#1A2236',

@@ -23,3 +23,6 @@ export type TextVariant = keyof typeof typeScale;
 
 /** Paper stops a field's text at 150% of its size unless told otherwise. */
 export const MAX_FIELD_TEXT_SCALE = 2;
+
+/** A page's title is pinned and already large. Any larger, it would crowd out the page. */
+export const MAX_TITLE_SCALE = 1.4;

@@ -28,9 +28,20 @@ function scaleText(scale) {
   }
 }
 
+/** react-native-web always tells the app that the scale is 1. */
+async function reportTextScale(route, scale) {
+  const response = await route.fetch();
+  const body = (await response.text()).replaceAll('fontScale:1', `fontScale:${scale}`);
+  await route.fulfill({ response, body });
+}
+
 for (const { name, inDocs = [], textScale, ...device } of LOOKS) {
   test.describe(() => {
     test.use(device);
+
+    test.beforeEach(async ({ page }) => {
+      if (textScale) await page.route('**/*.js', (route) => reportTextScale(route, textScale));
+    });
 
     test(name, ({ app, page }) =>
       tour(app, page, async (stop) => {

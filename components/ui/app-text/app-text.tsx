@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/palettes';
-import type { TextVariant } from '@/constants/typography';
+import { MAX_TITLE_SCALE, type TextVariant } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/use-app-theme.hook';
 import { useStyles } from './app-text.styles';
 
@@ -18,5 +18,11 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  return <Text {...props} style={[styles[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      {...props}
+      style={[styles[variant], { color: colors[color] }, style]}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { List } from 'react-native-paper';
+import { useTextScale } from '@/hooks/use-screen-size.hook';
 import { Icon } from '../icon/icon';
 import { buttonSemantics } from '../tappable/button-semantics';
 import { useStyles } from './list-entry.styles';
@@ -7,6 +8,7 @@ import type { ListEntryProps } from './list-entry.types';
 
 export function ListEntry({ title, detail, selected, onPress }: ListEntryProps): ReactNode {
   const styles = useStyles();
+  const textScale = useTextScale();
   const radio = selected ? (
     <Icon name="checkmark-circle" />
   ) : (
@@ -19,7 +21,7 @@ export function ListEntry({ title, detail, selected, onPress }: ListEntryProps):
       title={title}
       titleNumberOfLines={0}
       description={detail}
-      descriptionNumberOfLines={1}
+      descriptionNumberOfLines={Math.ceil(textScale)}
       left={selected === undefined ? undefined : () => radio}
       style={styles.entry}
       containerStyle={styles.row}

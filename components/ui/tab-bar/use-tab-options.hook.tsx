@@ -1,7 +1,7 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/hooks/use-app-theme.hook';
-import { useIsNarrow } from '@/hooks/use-is-narrow.hook';
+import { useIsNarrow } from '@/hooks/use-screen-size.hook';
 import { Icon, type IconName } from '../icon/icon';
 import { useStyles } from './tab-bar.styles';
 

@@ -7,12 +7,13 @@ import type { EntryProps } from './text-field.types';
 /** Carries what changes on each key past the outline, to the entry inside it. */
 export const EntryContext = createContext<Partial<EntryProps>>({});
 
-function FieldEntry({ fromOutline }: { fromOutline: TextInputProps }): ReactNode {
+function FieldEntry({ outline }: { outline: TextInputProps }): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useAppTheme();
   const { label, hint, trailing, onFocus, onBlur, ...props } = useContext(EntryContext);
+  const { onLayout, ...fromOutline } = outline;
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={onLayout}>
       <TextInput
         {...fromOutline}
         {...props}
@@ -36,6 +37,6 @@ function FieldEntry({ fromOutline }: { fromOutline: TextInputProps }): ReactNode
   );
 }
 
-export function renderEntry(fromOutline: TextInputProps): ReactNode {
-  return <FieldEntry fromOutline={fromOutline} />;
+export function renderEntry(outline: TextInputProps): ReactNode {
+  return <FieldEntry outline={outline} />;
 }

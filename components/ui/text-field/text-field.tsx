@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTextScale } from '@/hooks/use-screen-size.hook';
 import { AppText } from '../app-text/app-text';
 import { EntryContext, renderEntry } from './field-entry';
 import { FieldOutline } from './field-outline';
@@ -16,12 +17,19 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const note = error ?? help;
+  // Paper's floating label has room for its normal size only.
+  const labelFloats = useTextScale() === 1;
 
   return (
     <View>
+      {!labelFloats && (
+        <AppText aria-hidden variant="caption" color="quiet">
+          {entry.label}
+        </AppText>
+      )}
       <EntryContext value={entry}>
         <FieldOutline
-          label={entry.label}
+          label={labelFloats ? entry.label : undefined}
           multiline={entry.multiline}
           liftsLabel={Boolean(entry.value || entry.hint)}
           error={Boolean(error)}

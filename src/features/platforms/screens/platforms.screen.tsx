@@ -35,6 +35,7 @@ export function PlatformsScreen(): ReactNode {
     const { id, name } = platform;
     return (
       <RecordRow
+        wraps
         title={name}
         detail={itemsIn(platform)}
         selected={id === activeId}

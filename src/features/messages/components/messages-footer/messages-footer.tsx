@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button/action-button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog/confirm-dialog';
 import { Toggle } from '@/components/ui/toggle/toggle';
-import { useIsNarrow } from '@/hooks/use-is-narrow.hook';
+import { useIsNarrow } from '@/hooks/use-screen-size.hook';
 import { clearJobs, toggleScripts } from '@/src/domains/jobs/job.rules';
 import { useSession, useSessionAccess } from '../../hooks/use-session.hook';
 import { useStyles } from './messages-footer.styles';

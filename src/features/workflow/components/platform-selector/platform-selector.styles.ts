@@ -1,12 +1,12 @@
 import { makeStyles } from '@/hooks/make-styles';
 
-export const useStyles = makeStyles(({ colors, radius, space }) => ({
+export const useStyles = makeStyles(({ card, colors, space }) => ({
   selector: {
+    ...card,
     gap: space.sm,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
-    borderRadius: radius.lg,
-    backgroundColor: colors.tint,
+    borderColor: colors.outline,
   },
   words: { flex: 1 },
 }));

@@ -1,5 +1,4 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
@@ -8,6 +7,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 import { space } from '@/constants/metrics';
 import { typeScale } from '@/constants/typography';
 import { useRevealAdded } from '@/hooks/use-reveal-added.hook';
+import { useTextScale } from '@/hooks/use-screen-size.hook';
 import { useSave } from '@/src/domains/store/use-library.hook';
 import type { Step } from '@/src/domains/workflows/workflow';
 import { moveItem } from '@/src/domains/workflows/workflow.rules';
@@ -36,9 +36,7 @@ export const SortableSteps = memo(function SortableSteps({ steps, onAction }: So
   // Holds a dropped row in its new place while the order is being saved.
   const [dropped, setDropped] = useState<Step[]>();
   // Every row has room for two lines, so the list knows each position without measuring.
-  const rowHeight =
-    Math.ceil(2 * typeScale.strong.lineHeight * Math.max(useWindowDimensions().fontScale, 1)) +
-    space.md;
+  const rowHeight = Math.ceil(2 * typeScale.strong.lineHeight * useTextScale()) + space.md;
 
   const renderStep = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Step>): ReactNode => (
