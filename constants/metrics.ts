@@ -23,3 +23,6 @@ export const size = {
 
 /** Below this width, six tab labels need a smaller size to stay whole. */
 export const NARROW_WIDTH = 360;
+
+/** Two taps this close together are one gesture. */
+export const DOUBLE_TAP_MS = 350;

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, ScrollView, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { Root } from '@/app/root';
 import { deviceShareSheet } from '@/src/infrastructure/share/share.adapter';
 import { screenToasts } from '@/src/infrastructure/toasts/toasts.adapter';
@@ -84,4 +85,9 @@ export async function renderTab(name, library) {
 export async function pressBack() {
   await act(async () => [...backListeners].reverse().some((listener) => listener()));
   await settle();
+}
+
+export function moveKeyboard(event: 'keyboardWillShow' | 'keyboardWillHide', height: number) {
+  const listeners = KeyboardEvents.addListener.mock.calls.filter(([name]) => name === event);
+  act(() => listeners.forEach(([, listener]) => listener({ height })));
 }

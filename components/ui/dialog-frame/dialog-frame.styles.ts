@@ -5,7 +5,6 @@ export const useStyles = makeStyles(({ radius, size, space }) => ({
     alignSelf: 'center',
     width: '90%',
     maxWidth: size.dialog,
-    maxHeight: '92%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: radius.xl,

@@ -8,7 +8,13 @@ import { useStyles } from './long-list.styles';
 export type LongListHandle = LegendListRef;
 
 function renderKeyboardAware(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={size.keyboardClearance} />;
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      disableScrollOnKeyboardHide
+      bottomOffset={size.keyboardClearance}
+    />
+  );
 }
 
 const KEYBOARD_PROPS = Platform.select({

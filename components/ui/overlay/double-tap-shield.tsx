@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { DOUBLE_TAP_MS } from '@/constants/metrics';
 import { onOverlayClosed } from './overlay-stack';
 import { useStyles } from './overlay.styles';
-
-const DOUBLE_TAP_MS = 300;
 
 interface Spot {
   left: number;

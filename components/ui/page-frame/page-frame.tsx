@@ -12,7 +12,7 @@ import { useStyles } from './page-frame.styles';
 /** A page that covers the tabs. Open for as long as it is mounted. */
 export function PageFrame({ title, onClose, actions, children }: FrameProps): ReactNode {
   const styles = useStyles();
-  const { top, bottom } = useScreenEdges();
+  const { top, bottom, keyboard } = useScreenEdges();
   return (
     <Overlay title={title} onClose={onClose}>
       <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
@@ -21,6 +21,8 @@ export function PageFrame({ title, onClose, actions, children }: FrameProps): Re
         </View>
         <KeyboardAwareScrollView
           bottomOffset={size.keyboardClearance}
+          // The overlay already ends at the keyboard.
+          extraKeyboardSpace={-keyboard}
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.content}

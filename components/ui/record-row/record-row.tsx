@@ -16,7 +16,9 @@ export function RecordRow({ wraps, children, ...entry }: RecordRowProps): ReactN
   return (
     <View style={styles.slot}>
       <View style={[styles.card, wraps && styles.wrapping, entry.selected && styles.selected]}>
-        <ListEntry {...entry} />
+        <View style={wraps ? styles.wholeEntry : styles.squeezedEntry}>
+          <ListEntry {...entry} />
+        </View>
         <View style={styles.actions}>{children}</View>
       </View>
     </View>

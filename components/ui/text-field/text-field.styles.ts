@@ -5,7 +5,8 @@ export const useStyles = makeStyles(({ colors, size, space, stroke, type }) => (
   oneLine: { height: size.field },
   attention: { borderWidth: stroke.thick },
   row: { flexDirection: 'row', alignItems: 'center' },
-  input: { flex: 1, minWidth: 0 },
+  // On iOS Paper pads the text down to its unscaled size.
+  input: { flex: 1, minWidth: 0, paddingTop: 0, paddingBottom: 0 },
   textArea: {
     height: size.textArea,
     paddingTop: space.md,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement.hook';
 import { useTextScale } from '@/hooks/use-screen-size.hook';
 import { AppText } from '../app-text/app-text';
 import { EntryContext, renderEntry } from './field-entry';
@@ -19,6 +20,7 @@ export function TextField({
   const note = error ?? help;
   // Paper's floating label has room for its normal size only.
   const labelFloats = useTextScale() === 1;
+  useAnnouncement(error);
 
   return (
     <View>
@@ -43,7 +45,6 @@ export function TextField({
             variant="caption"
             color={error ? 'danger' : 'quiet'}
             role={error ? 'alert' : undefined}
-            aria-live="polite"
             style={styles.note}
           >
             {note}

@@ -37,7 +37,8 @@ export function ToastCard({
         )}
       </View>
       {onUndo && (
-        <Tappable label="Undo" style={styles.undo} onPress={undo}>
+        // Not cancelable, or the library takes over any tap that slips by a few points.
+        <Tappable cancelable={false} label="Undo" style={styles.undo} onPress={undo}>
           <AppText variant="strong" color="toastAccent">
             Undo
           </AppText>

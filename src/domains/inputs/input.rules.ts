@@ -17,7 +17,7 @@ import { itemsWithout } from '../workflows/workflow.rules';
 import { placeholderProblem } from './placeholder';
 
 /** An input as its form holds it, with one quick pick a line. */
-export type InputDraft = Record<'placeholder' | 'defaultValue' | 'choices', string>;
+type InputDraft = Record<'placeholder' | 'defaultValue' | 'choices', string>;
 
 type InputFields = Pick<InputField, 'placeholder' | 'defaultValue' | 'choices'>;
 

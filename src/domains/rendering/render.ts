@@ -4,7 +4,7 @@ import type { InputField } from '../library/library.types';
 import { includesName, tidyName } from '../library/names';
 import { findInput, tokenise } from './tags';
 
-export interface MessagePart {
+interface MessagePart {
   kind: 'plain' | 'value' | 'missing' | 'unknown';
   text: string;
 }

@@ -4,7 +4,7 @@ import { nameKey } from '../library/names';
 const BRACED = /(\{[^{}]*\})/;
 
 /** A run of plain text, or a pair of braces with the `name` between them. */
-export interface Token {
+interface Token {
   text: string;
   name?: string;
 }

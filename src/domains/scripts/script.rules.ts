@@ -6,7 +6,7 @@ import { refuseFieldErrors } from '../library/refusal';
 import { withPlainLineEnds } from '../library/text';
 import { itemsWithout } from '../workflows/workflow.rules';
 
-export type ScriptDraft = Pick<Script, 'buttonTitle' | 'content'>;
+type ScriptDraft = Pick<Script, 'buttonTitle' | 'content'>;
 
 function checkedFields(draft: ScriptDraft): ScriptDraft {
   const buttonTitle = tidyName(draft.buttonTitle);

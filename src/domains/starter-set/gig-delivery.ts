@@ -1,6 +1,6 @@
 import type { InputField, Script } from '../library/library.types';
 
-export type StarterEntry =
+type StarterEntry =
   | { section: string }
   | (Pick<InputField, 'placeholder' | 'choices'> & { defaultValue?: string })
   | Pick<Script, 'buttonTitle' | 'content'>;

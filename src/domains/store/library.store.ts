@@ -8,7 +8,7 @@ import type { DocumentName } from './documents';
 import { openLibrary, type LoadFailure } from './load.service';
 import { createLibraryWriter, type LibraryWriter } from './save.service';
 
-export interface SaveResult {
+interface SaveResult {
   saved: boolean;
   /** For the form to show. Any other reason for not saving has been shown as a toast. */
   errors?: FieldErrors;

@@ -6,7 +6,7 @@ import type { DocumentName } from './documents';
 
 export type RawDocuments = Map<DocumentName, string>;
 
-export interface ParsedDocuments {
+interface ParsedDocuments {
   /** Every healthy record, also those of a damaged document. */
   library: Library;
   damaged: RawDocuments;

@@ -1,4 +1,4 @@
-export type ShareResult = 'shared' | 'cancelled' | 'unavailable';
+type ShareResult = 'shared' | 'cancelled' | 'unknown' | 'unavailable';
 
 export interface ShareSheet {
   /** May never settle on iOS, so no screen waits for it. */

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { Toasts } from './toasts.types';
 
@@ -10,8 +10,8 @@ export const screenToasts: Toasts = {
     Toast.show({
       type: 'card',
       props: toast,
-      // Undo belongs within thumb reach; anything else stays clear of the next button.
-      position: toast.onUndo ? 'bottom' : 'top',
+      // Undo belongs within thumb reach, but just above a keyboard it would cover Copy.
+      position: toast.onUndo && !Keyboard.isVisible() ? 'bottom' : 'top',
       visibilityTime: toast.onUndo || toast.tone === 'problem' ? READ_MS : GLANCE_MS,
     });
     AccessibilityInfo.announceForAccessibility(

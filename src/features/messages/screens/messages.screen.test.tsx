@@ -2,7 +2,16 @@ import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, Share } from 'react-native';
 import * as rendering from '@/src/domains/rendering/render';
 import { buildLibrary, greetingLibrary } from '@/test/helpers/build-library';
-import { button, field, fill, pressBack, renderApp, restart, tap } from '@/test/helpers/render-app';
+import {
+  button,
+  field,
+  fill,
+  moveKeyboard,
+  pressBack,
+  renderApp,
+  restart,
+  tap,
+} from '@/test/helpers/render-app';
 
 const tickOn = (title) => within(button(title)).queryByLabelText('Used in this job');
 const warnings = () => screen.queryAllByTestId('result-warning').map((line) => line.props.children);
@@ -70,6 +79,15 @@ test('the sheet has fields for what was missing and for what the workflow does n
   expect(field('Pet')).toHaveDisplayValue('Rex');
 });
 
+test('the sheet ends at the keyboard, and comes down as soon as that starts to close', async () => {
+  await renderApp({ library: greetingLibrary() });
+  await tap('Greet');
+  moveKeyboard('keyboardWillShow', 300);
+  expect(screen.getByLabelText('Greet')).toHaveStyle({ bottom: 300 });
+  moveKeyboard('keyboardWillHide', 0);
+  expect(screen.getByLabelText('Greet')).toHaveStyle({ bottom: 0 });
+});
+
 test('a failed copy keeps the sheet open with selectable text, and no tick', async () => {
   const { clipboard } = await renderApp({ library: buildLibrary([{ script: 'Done' }]) });
   clipboard.refuses = true;
@@ -84,7 +102,7 @@ test.each([
   ['is dismissed', async () => ({ action: 'dismissedAction' }), false],
   ['is aborted', () => Promise.reject(Object.assign(new Error(), { name: 'AbortError' })), false],
   ['never answers', () => new Promise(() => {}), false],
-  ['shares', async () => ({ action: 'sharedAction' }), true],
+  ['answers "shared"', async () => ({ action: 'sharedAction' }), Platform.OS === 'ios'],
 ])('a share sheet that %s copies nothing and says nothing', async (_, answer, isTicked) => {
   const share = jest.spyOn(Share, 'share').mockImplementation(answer);
   const { clipboard, toasts } = await renderApp({
@@ -144,6 +162,7 @@ test('a key renders only the previews that use its input', async () => {
     ]),
   });
   await tap(screen.getByRole('switch', { name: 'Show/Hide Scripts' }));
+  await fill({ Pet: 'Re' });
   const renderScript = jest.spyOn(rendering, 'renderScript');
   await fill({ Pet: 'Rex' });
   expect(renderScript.mock.calls.map(([content]) => content)).toEqual(['Fed {Pet}']);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { greetingLibrary } from '@/test/helpers/build-library';
 import { button, field, fill, pressBack, renderTab, tap, wait } from '@/test/helpers/render-app';
 
@@ -15,6 +16,7 @@ test.each([
   await fill({ Name: name });
   await tap('Save');
   expect(screen.getByText(error)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(error);
   expect(field('Name')).toHaveProp('value', name);
   expect(storage.writes).toEqual([]);
 });

@@ -20,7 +20,7 @@ export function ScriptsScreen(): ReactNode {
   const settledQuery = useDeferredValue(query);
   const matches = useMemo(() => searchScripts(scripts, settledQuery), [scripts, settledQuery]);
 
-  const renderScript = useCallback(
+  const renderRow = useCallback(
     (script: Script) => (
       <EditableRow
         name={script.buttonTitle}
@@ -48,7 +48,7 @@ export function ScriptsScreen(): ReactNode {
       <RecordList
         records={scripts}
         shown={matches}
-        renderRecord={renderScript}
+        renderRecord={renderRow}
         empty={{
           icon: 'document-text-outline',
           title: 'No scripts yet',

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { Tappable } from '@/components/ui/tappable/tappable';
+import { DOUBLE_TAP_MS } from '@/constants/metrics';
 import type { FocusHandlers } from '@/hooks/use-focus-within.hook';
 import { setDefaultValue } from '@/src/domains/inputs/input.rules';
 import type { InputField } from '@/src/domains/library/library.types';
@@ -22,6 +23,13 @@ export function SaveAsDefault({ input, value, ...focusHandlers }: SaveAsDefaultP
   const save = useSave();
   const { toasts } = useServices();
 
+  // A double tap to select a customer's name must not land here and keep the name for good.
+  const [isArmed, setIsArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   async function saveDefault(): Promise<void> {
     const { saved } = await save((library) => setDefaultValue(library, input.id, value));
     if (!saved) return;
@@ -37,6 +45,7 @@ export function SaveAsDefault({ input, value, ...focusHandlers }: SaveAsDefaultP
     <Tappable
       {...focusHandlers}
       label="Save as default"
+      disabled={!isArmed}
       style={styles.button}
       onPress={saveDefault}
     >

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button/action-button';
 import { ActionRow } from '@/components/ui/action-row/action-row';
 import { AppText } from '@/components/ui/app-text/app-text';
+import { useAnnouncement } from '@/hooks/use-announcement.hook';
 import { startFresh, touchJob } from '@/src/domains/jobs/job.rules';
 import { jobName } from '@/src/domains/jobs/values';
 import type { InputField } from '@/src/domains/library/library.types';
@@ -26,7 +27,9 @@ export function StaleJobQuestion({
   const session = useSessionAccess();
   const isStale = useJobIsStale();
   const name = useSession((current) => isStale && jobName(current, firstInput));
-  if (!isStale) return null;
+  const question = isStale ? `Still ${name || 'the same job'}?` : undefined;
+  useAnnouncement(question);
+  if (!question) return null;
 
   async function beginAgain(): Promise<void> {
     if (await session.save(startFresh)) onFreshStart?.();
@@ -34,14 +37,8 @@ export function StaleJobQuestion({
 
   return (
     <View style={[styles.banner, !pinned && styles.rounded]}>
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="heading"
-        color="warning"
-        style={styles.question}
-      >
-        {`Still ${name || 'the same job'}?`}
+      <AppText role="alert" variant="heading" color="warning" style={styles.question}>
+        {question}
       </AppText>
       <View style={styles.answers}>
         <ActionRow>

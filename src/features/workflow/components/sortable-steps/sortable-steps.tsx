@@ -4,6 +4,7 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
 import { space } from '@/constants/metrics';
 import { typeScale } from '@/constants/typography';
 import { useRevealAdded } from '@/hooks/use-reveal-added.hook';
@@ -25,7 +26,14 @@ interface SortableStepsProps {
 // With no distance to cover first, the drag would claim every scroll and swipe.
 const DRAG_AFTER_DISTANCE = 20;
 // The drop is saved once the row has settled, so it settles quickly.
-const SETTLE = { stiffness: 900, damping: 26, mass: 0.2, overshootClamping: true };
+const SETTLE = {
+  stiffness: 900,
+  damping: 26,
+  mass: 0.2,
+  overshootClamping: true,
+  // With no frames in between, the list leaves a row that was passed twice out of place.
+  reduceMotion: ReduceMotion.Never,
+};
 
 export const SortableSteps = memo(function SortableSteps({ steps, onAction }: SortableStepsProps) {
   const styles = useStyles();
