@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface FocusHandlers {
+interface FocusHandlers {
   onFocus: () => void;
   onBlur: () => void;
 }

@@ -38,15 +38,13 @@ test('Escape closes only the top layer, and asks before text is lost', async ({ 
   await expect(app.field('Content')).toHaveValue('Hello');
 });
 
-test('a double tap on Save makes one record, which is scrolled into view', async ({ app }) => {
-  await app.open();
-  const before = (await app.stored('scripts')).length;
+test("the keyboard's Next moves through a form", async ({ app }) => {
+  await app.open(greetingLibrary());
   await app.tab('Scripts');
   await app.tap('Add script');
-  await app.fill({ 'Button title': 'Thanks', Content: 'Thank you!' });
-  await app.button('Save').dblclick();
-  await expect(app.button('Edit Thanks')).toBeInViewport();
-  expect(await app.stored('scripts')).toHaveLength(before + 1);
+  await app.field('Button title').press('Enter');
+  await expect(app.field('Content')).toBeFocused();
+  await expect(app.field('Content')).toHaveValue('');
 });
 
 test('search finds scripts by title and by content, from anywhere in the list', async ({

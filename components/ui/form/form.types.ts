@@ -1,3 +1,5 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
 import type { TextFieldProps } from '../text-field/text-field.types';
 
 export interface SubmitResult {
@@ -18,9 +20,13 @@ export interface FormControls {
   close: () => void;
 }
 
-export type FieldBinding = Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'>;
+export interface FieldBinding extends Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'> {
+  ref?: RefObject<TextInput | null>;
+}
 
 export interface Form<Draft> extends FormControls {
   draft: Draft;
   field: (name: keyof Draft & string) => FieldBinding;
+  /** Props that make the keyboard's Next move to the named field. */
+  nextGoesTo: (name: keyof Draft & string) => Partial<TextFieldProps>;
 }

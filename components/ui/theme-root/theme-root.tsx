@@ -6,7 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { toPaperTheme } from '@/constants/library-themes';
 import { themes } from '@/constants/theme';
 import { AppThemeContext } from '@/hooks/use-app-theme.hook';
-import { DoubleTapShield } from '../overlay/double-tap-shield';
+import { DoubleTapShield } from '../double-tap-shield/double-tap-shield';
 import { Layer } from '../overlay/layer';
 import { ToastHost } from '../toast-host/toast-host';
 import { useStyles } from './theme-root.styles';

@@ -1,4 +1,5 @@
 import { dropValues } from '../jobs/job.rules';
+import { trimValue } from '../jobs/values';
 import type { InputField, Library, Script } from '../library/library.types';
 import { countProblem, lengthProblem, MAX_LENGTH, requireWithinLimit } from '../library/limits';
 import { tidyName } from '../library/names';
@@ -27,9 +28,9 @@ export function valueProblem(value: string): string | undefined {
 
 function checkedFields(draft: InputDraft, others: readonly InputField[]): InputFields {
   const placeholder = tidyName(draft.placeholder);
-  const defaultValue = draft.defaultValue.trim();
+  const defaultValue = trimValue(draft.defaultValue);
   const lines = withPlainLineEnds(draft.choices).split('\n');
-  const choices = [...new Set(lines.map((line) => line.trim()).filter(Boolean))];
+  const choices = [...new Set(lines.map(trimValue).filter(Boolean))];
 
   refuseFieldErrors({
     placeholder: findInput(others, placeholder)

@@ -1,9 +1,9 @@
 import type { Job, Session } from '../library/library.types';
-import { requireWithinLimit } from '../library/limits';
+import { MAX_COUNT, requireWithinLimit } from '../library/limits';
 import { newId, timestamp, withoutId } from '../library/records';
 import { currentJob, openJobs, withJobs } from './session';
 import { isStale } from './staleness';
-import { typedValue, withValue } from './values';
+import { hasValues, typedValue, withValue } from './values';
 
 function emptyJob(): Job {
   return { id: newId(), values: {} };
@@ -52,16 +52,23 @@ export function toggleScripts(session: Session): Session {
   return { ...session, showScripts: !session.showScripts };
 }
 
-/** Opens a job at a place in the switcher, and makes it current. */
-export function reopenJob(session: Session, job: Job, position: number): Session {
-  const jobs = [...withoutId(openJobs(session), job.id)];
+function openJob(session: Session, others: readonly Job[], job: Job, position: number): Session {
+  const jobs = [...others];
   jobs.splice(position, 0, job);
   requireWithinLimit('jobs', jobs.length);
   return withJobs(session, jobs, job);
 }
 
 export function addJob(session: Session): Session {
-  return reopenJob(session, emptyJob(), openJobs(session).length);
+  const others = openJobs(session);
+  return openJob(session, others, emptyJob(), others.length);
+}
+
+/** Undoes a finish. At the limit, a job with nothing typed in it makes way. */
+export function reopenJob(session: Session, job: Job, position: number): Session {
+  const others = withoutId(openJobs(session), job.id);
+  const spare = others.length === MAX_COUNT.jobs && others.findLast((other) => !hasValues(other));
+  return openJob(session, spare ? withoutId(others, spare.id) : others, job, position);
 }
 
 export function switchJob(session: Session, jobId: string): Session {

@@ -1,7 +1,6 @@
-import { countCharacters, firstCharacters } from './text';
+import { countCharacters, firstCharacters, UNSEEN_MARKS } from './text';
 
-// Soft hyphens, zero-width spaces and direction marks ride along in pasted text.
-const UNSEEN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const UNSEEN = new RegExp(`[${UNSEEN_MARKS}]`, 'g');
 
 /** A name as it is stored. */
 export function tidyName(name: string): string {

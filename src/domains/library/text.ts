@@ -1,3 +1,6 @@
+/** Soft hyphens, zero-width spaces and direction marks, as the inside of a character class. */
+export const UNSEEN_MARKS = '\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069';
+
 /** Lengths count code points, so an emoji is one character and not two. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

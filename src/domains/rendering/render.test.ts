@@ -40,7 +40,7 @@ test.each([
 });
 
 test('a blank value is missing, listed once, and its tags stay as written', () => {
-  expect(render('{Who} { who }', { Who: ' \n' })).toEqual({
+  expect(render('{Who} { who }', { Who: ' \u200B\n' })).toEqual({
     text: '{Who} { who }',
     missing: ['Who'],
     unknown: [],
@@ -48,11 +48,11 @@ test('a blank value is missing, listed once, and its tags stay as written', () =
 });
 
 test('a mistyped tag is literal, and pointed out once', () => {
-  const script = '{Pte Name} {pte name} {Pet_Name}';
+  const script = '{Pte Name} {pte name} {Pet_Name} {Pet’s name}';
   expect(render(script, { 'Pet Name': 'Rex' })).toEqual({
     text: script,
     missing: [],
-    unknown: ['Pte Name', 'Pet_Name'],
+    unknown: ['Pte Name', 'Pet_Name', 'Pet’s name'],
   });
 });
 

@@ -1,5 +1,5 @@
 import { placeholderProblem } from '../inputs/placeholder';
-import { typedValue, type Values } from '../jobs/values';
+import { trimValue, typedValue, type Values } from '../jobs/values';
 import type { InputField } from '../library/library.types';
 import { includesName, tidyName } from '../library/names';
 import { findInput, tokenise } from './tags';
@@ -21,9 +21,9 @@ export interface Message extends Gaps {
   parts: MessagePart[];
 }
 
-/** A name that an input could have, or a real one with stray punctuation: Customer_Name. */
-function looksLikeTag(name: string, inputs: readonly InputField[]): boolean {
-  return !placeholderProblem(name) || Boolean(findInput(inputs, name.replace(/\p{P}/gu, ' ')));
+/** A name that an input could have, but for the punctuation of "Pet's name" or "ETA_min". */
+function looksLikeTag(name: string): boolean {
+  return !placeholderProblem(name.replace(/['’_\-.,#?/]/g, ''));
 }
 
 export function renderScript(
@@ -39,14 +39,14 @@ export function renderScript(
 
     const input = findInput(inputs, name);
     if (input) {
-      const value = typedValue(values, input.id).trim() || input.defaultValue?.trim();
+      const value = trimValue(typedValue(values, input.id)) || trimValue(input.defaultValue ?? '');
       if (value) return { kind: 'value', text: value };
       missing.add(input);
       return { kind: 'missing', text };
     }
 
     const tidied = tidyName(name);
-    if (!looksLikeTag(tidied, inputs)) return { kind: 'plain', text };
+    if (!looksLikeTag(tidied)) return { kind: 'plain', text };
     if (!includesName(unknown, tidied)) unknown.push(tidied);
     return { kind: 'unknown', text };
   });

@@ -31,6 +31,7 @@ export const InputForm = inPortal(function InputForm({ input, onClose }: InputFo
     <FormFrame fullScreen title={input ? 'Edit input' : 'New input'} form={form}>
       <TextField
         {...form.field('placeholder')}
+        {...form.nextGoesTo('defaultValue')}
         label="Placeholder"
         autoFocus={!input}
         autoCapitalize="words"
@@ -41,6 +42,7 @@ export const InputForm = inPortal(function InputForm({ input, onClose }: InputFo
       />
       <TextField
         {...form.field('defaultValue')}
+        {...form.nextGoesTo('choices')}
         label="Default value"
         autoCapitalize="none"
         help="Optional. Used in every job while the field is empty."

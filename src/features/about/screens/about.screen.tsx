@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button/action-button';
 import { AppText } from '@/components/ui/app-text/app-text';
+import { catchSecondTap } from '@/components/ui/double-tap-shield/double-tap-shield';
 import { PageHeader } from '@/components/ui/page-header/page-header';
 import { SUPPORT_EMAIL } from '@/src/config/support';
 import { activePlatform } from '@/src/domains/platforms/platform.rules';
@@ -19,6 +20,7 @@ export function AboutScreen(): ReactNode {
   const writeToSupport = useWriteToSupport();
 
   async function restore(): Promise<void> {
+    catchSecondTap();
     const { saved } = await store.getState().save(addStarterSet);
     if (!saved) return;
     const name = activePlatform(store.getState().library)?.name;

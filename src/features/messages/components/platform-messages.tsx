@@ -59,7 +59,13 @@ export function PlatformMessages({ platform }: { platform: Platform }): ReactNod
   return (
     <>
       <MessagesHeader platform={platform} onJobAdded={beginJob} />
-      <StepList list={list} steps={steps} chain={chain} onOpenScript={setOpenScript} />
+      <StepList
+        list={list}
+        steps={steps}
+        inputs={inputs}
+        chain={chain}
+        onOpenScript={setOpenScript}
+      />
       <StaleJobQuestion pinned firstInput={firstInput} onFreshStart={returnToTop} />
       <JobSwitcher firstInput={firstInput} />
       <MessagesFooter platformName={platform.name} onCleared={returnToTop} />

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { typedValue } from '@/src/domains/jobs/values';
+import { trimValue, typedValue } from '@/src/domains/jobs/values';
 import type { InputField, Script } from '@/src/domains/library/library.types';
 import { renderScript, type Gaps, type Message } from '@/src/domains/rendering/render';
 import { inputsUsedBy } from '@/src/domains/rendering/tags';
@@ -24,5 +24,5 @@ export function useMessage(script: Script, simplify = (value: string): string =>
 
 /** Changes only when a value comes or goes, not on each key. */
 export function useGaps(script: Script): Gaps {
-  return useMessage(script, (value) => value.trim() && 'filled');
+  return useMessage(script, (value) => trimValue(value) && 'filled');
 }

@@ -63,6 +63,15 @@ describe('stacked jobs', () => {
     expect(clipboard.copied).toEqual(['Hi Dana', 'Hi Tommy']);
   });
 
+  test('Undo at the limit takes the place of a job with nothing in it', async () => {
+    await openWithDana();
+    await tap('Add job', 'Add job', 'Add job', 'Dana', 'Finish Dana');
+    await addTom();
+    await tap('Undo');
+    expect(button('Dana')).toBeSelected();
+    expect(button('Tom')).toBeOnTheScreen();
+  });
+
   test("Clear inputs empties them all, and no other platform's", async () => {
     await openWithDana();
     await openTab('Platforms');

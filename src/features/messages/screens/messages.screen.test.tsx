@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, Share } from 'react-native';
 import * as rendering from '@/src/domains/rendering/render';
 import { buildLibrary, greetingLibrary } from '@/test/helpers/build-library';
@@ -11,6 +11,7 @@ import {
   renderApp,
   restart,
   tap,
+  wait,
 } from '@/test/helpers/render-app';
 
 const tickOn = (title) => within(button(title)).queryByLabelText('Used in this job');
@@ -86,6 +87,31 @@ test('the sheet ends at the keyboard, and comes down as soon as that starts to c
   expect(screen.getByLabelText('Greet')).toHaveStyle({ bottom: 300 });
   moveKeyboard('keyboardWillHide', 0);
   expect(screen.getByLabelText('Greet')).toHaveStyle({ bottom: 0 });
+});
+
+test('a value that the page does not show is never copied unseen', async () => {
+  const { clipboard } = await renderApp({
+    library: buildLibrary([
+      { input: 'Owner', defaultValue: 'there', inWorkflow: false },
+      { script: 'Greet', content: 'Hi {Owner}' },
+    ]),
+  });
+  await tap('Copy Greet', 'Greet');
+  await fill({ Owner: 'Ann' });
+  await tap('Close', 'Copy Greet');
+  expect(field('Owner')).toHaveDisplayValue('Ann');
+  expect(clipboard.copied).toEqual(['Hi there']);
+});
+
+test('the field that names the job asks before its value becomes the default', async () => {
+  const { storage } = await renderApp({ library: greetingLibrary() });
+  fireEvent(field('Customer Name'), 'focus');
+  await fill({ 'Customer Name': 'there' });
+  await wait(500);
+  await tap('Save as default');
+  expect(storage.document('inputs')[0].defaultValue).toBeNull();
+  await tap('Save as default');
+  expect(storage.document('inputs')[0].defaultValue).toBe('there');
 });
 
 test('a failed copy keeps the sheet open with selectable text, and no tick', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog/confirm-dialog';
+import { catchSecondTap } from '@/components/ui/double-tap-shield/double-tap-shield';
 import { IconAction } from '@/components/ui/icon-action/icon-action';
 import { PageHeader } from '@/components/ui/page-header/page-header';
 import { RecordList } from '@/components/ui/record-list/record-list';
@@ -31,6 +32,11 @@ export function PlatformsScreen(): ReactNode {
 
   const itemsIn = ({ id }: Platform): string => pluralise(stepCounts.get(id) ?? 0, 'item');
 
+  function duplicate(id: string): void {
+    catchSecondTap();
+    void save((library) => duplicatePlatform(library, id));
+  }
+
   function renderPlatform(platform: Platform): ReactNode {
     const { id, name } = platform;
     return (
@@ -49,7 +55,7 @@ export function PlatformsScreen(): ReactNode {
         <IconAction
           label={`Duplicate ${name}`}
           icon="duplicate-outline"
-          onPress={() => save((library) => duplicatePlatform(library, id))}
+          onPress={() => duplicate(id)}
         />
         <IconAction
           label={`Delete ${name}`}

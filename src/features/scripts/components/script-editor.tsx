@@ -41,6 +41,7 @@ export const ScriptEditor = inPortal(function ScriptEditor({ script, onClose }: 
     <FormFrame fullScreen title={script ? 'Edit script' : 'New script'} form={form}>
       <TextField
         {...form.field('buttonTitle')}
+        {...form.nextGoesTo('content')}
         label="Button title"
         autoFocus={!script}
         counter={lengthCounter(tidyName(form.draft.buttonTitle), MAX_LENGTH.buttonTitle)}

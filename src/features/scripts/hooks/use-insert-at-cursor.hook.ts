@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
 import type { FieldBinding } from '@/components/ui/form/form.types';
 import type { TextFieldProps } from '@/components/ui/text-field/text-field.types';
 
@@ -9,7 +8,7 @@ interface Selection {
 }
 
 interface InsertAtCursor {
-  fieldProps: Pick<TextFieldProps, 'ref' | 'selection' | 'onSelectionChange'>;
+  fieldProps: Pick<TextFieldProps, 'selection' | 'onSelectionChange'>;
   /** Takes the selection before the field loses the focus, which can move it. */
   markCursor: () => void;
   insert: (text: string) => void;
@@ -17,8 +16,11 @@ interface InsertAtCursor {
 
 const AT_THE_END: Selection = { start: Infinity, end: Infinity };
 
-export function useInsertAtCursor({ value, onChangeText }: FieldBinding): InsertAtCursor {
-  const field = useRef<TextInput>(null);
+export function useInsertAtCursor({
+  ref: field,
+  value,
+  onChangeText,
+}: FieldBinding): InsertAtCursor {
   const current = useRef(AT_THE_END);
   const marked = useRef(AT_THE_END);
   // Set for one frame only: a selection that stays controlled fights the user's own.
@@ -31,7 +33,7 @@ export function useInsertAtCursor({ value, onChangeText }: FieldBinding): Insert
 
     // A frame later the picker has gone. The focus comes first, as Android moves the cursor on it.
     requestAnimationFrame(() => {
-      field.current?.focus();
+      field?.current?.focus();
       current.current = cursor;
       setImposed(cursor);
     });
@@ -46,7 +48,6 @@ export function useInsertAtCursor({ value, onChangeText }: FieldBinding): Insert
     insert,
     markCursor: () => void (marked.current = current.current),
     fieldProps: {
-      ref: field,
       selection: imposed,
       onSelectionChange: ({ nativeEvent }) => void (current.current = nativeEvent.selection),
     },

@@ -15,6 +15,7 @@ export const useStyles = makeStyles(({ colors, radius, size, space, stroke }) =>
     borderColor: colors.primary,
     backgroundColor: colors.primary,
   },
+  halfRow: { flexBasis: '40%' },
   name: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs },
   text: { flexShrink: 1 },
 }));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActionRow } from '@/components/ui/action-row/action-row';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { IconAction } from '@/components/ui/icon-action/icon-action';
 import { Tappable } from '@/components/ui/tappable/tappable';
+import { useTextScale } from '@/hooks/use-screen-size.hook';
 import { finishJob, reopenJob, switchJob } from '@/src/domains/jobs/job.rules';
 import { currentJob, openJobs } from '@/src/domains/jobs/session';
 import { jobName } from '@/src/domains/jobs/values';
@@ -15,10 +16,14 @@ import { useStyles } from './job-switcher.styles';
 interface JobTabProps {
   jobId: string;
   position: number;
+  takesHalfRow: boolean;
   firstInput?: InputField;
 }
 
-function JobTab({ jobId, position, firstInput }: JobTabProps): ReactNode {
+// What a job needs to show about eight letters of its name.
+const READABLE_WIDTH = 90;
+
+function JobTab({ jobId, position, takesHalfRow, firstInput }: JobTabProps): ReactNode {
   const styles = useStyles();
   const { toasts } = useServices();
   const { read, save } = useSessionAccess();
@@ -37,7 +42,7 @@ function JobTab({ jobId, position, firstInput }: JobTabProps): ReactNode {
   }
 
   return (
-    <View style={[styles.job, isCurrent && styles.currentJob]}>
+    <View style={[styles.job, isCurrent && styles.currentJob, takesHalfRow && styles.halfRow]}>
       <Tappable
         label={label}
         selected={isCurrent}
@@ -45,7 +50,7 @@ function JobTab({ jobId, position, firstInput }: JobTabProps): ReactNode {
         onPress={() => save((session) => switchJob(session, jobId))}
       >
         <AppText
-          variant="strong"
+          variant="label"
           color={isCurrent ? 'onPrimary' : 'text'}
           numberOfLines={1}
           style={styles.text}
@@ -62,11 +67,18 @@ function JobTab({ jobId, position, firstInput }: JobTabProps): ReactNode {
 
 export function JobSwitcher({ firstInput }: Pick<JobTabProps, 'firstInput'>): ReactNode {
   const jobIds = useSession((session) => openJobs(session).map((job) => job.id));
+  const fitInARow = useWindowDimensions().width / (READABLE_WIDTH * useTextScale());
   if (jobIds.length < 2) return null;
   return (
     <ActionRow pinned>
       {jobIds.map((jobId, position) => (
-        <JobTab key={jobId} jobId={jobId} position={position} firstInput={firstInput} />
+        <JobTab
+          key={jobId}
+          jobId={jobId}
+          position={position}
+          takesHalfRow={jobIds.length > fitInARow}
+          firstInput={firstInput}
+        />
       ))}
     </ActionRow>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button/action-button';
 import { AppText } from '@/components/ui/app-text/app-text';
+import { catchSecondTap } from '@/components/ui/double-tap-shield/double-tap-shield';
 import { Icon } from '@/components/ui/icon/icon';
 import { Tappable } from '@/components/ui/tappable/tappable';
 import { addJob } from '@/src/domains/jobs/job.rules';
@@ -25,6 +26,7 @@ export function MessagesHeader({ platform, onJobAdded }: MessagesHeaderProps): R
   const [isPicking, setIsPicking] = useState(false);
 
   async function openJob(): Promise<void> {
+    catchSecondTap();
     if (await session.save(addJob)) onJobAdded?.();
   }
 

@@ -83,7 +83,12 @@ export const ResultSheet = inPortal(function ResultSheet({
       ))}
       {fields.map((input) => (
         <View key={input.id} style={styles.field}>
-          <JobField input={input} chain={chain} isMissing={message.missing.includes(input)} />
+          <JobField
+            input={input}
+            namesJob={input.id === workflowInputs[0]?.id}
+            chain={chain}
+            isMissing={message.missing.includes(input)}
+          />
         </View>
       ))}
     </Sheet>

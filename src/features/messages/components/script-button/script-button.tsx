@@ -6,10 +6,11 @@ import { Icon } from '@/components/ui/icon/icon';
 import { Tappable } from '@/components/ui/tappable/tappable';
 import { currentJob } from '@/src/domains/jobs/session';
 import { isStale } from '@/src/domains/jobs/staleness';
-import type { Script } from '@/src/domains/library/library.types';
+import { typedValue } from '@/src/domains/jobs/values';
+import type { InputField, Script } from '@/src/domains/library/library.types';
 import { listFirst } from '@/src/domains/library/text';
 import { isFinished, type Gaps } from '@/src/domains/rendering/render';
-import { useGaps, useMessage } from '../../hooks/use-message.hook';
+import { useGaps, useMessage, useUsedInputs } from '../../hooks/use-message.hook';
 import { useSend } from '../../hooks/use-send.hook';
 import { useSession, useSessionAccess } from '../../hooks/use-session.hook';
 import { MessageText } from '../message-text/message-text';
@@ -17,6 +18,7 @@ import { useStyles } from './script-button.styles';
 
 interface ScriptButtonProps {
   script: Script;
+  workflowInputs: readonly InputField[];
   onOpen: (script: Script) => void;
 }
 
@@ -45,10 +47,11 @@ function Preview({ script }: { script: Script }): ReactNode {
   );
 }
 
-export function ScriptButton({ script, onOpen }: ScriptButtonProps): ReactNode {
+export function ScriptButton({ script, workflowInputs, onOpen }: ScriptButtonProps): ReactNode {
   const styles = useStyles();
   const id = useId();
   const session = useSessionAccess();
+  const used = useUsedInputs(script);
   const gaps = useGaps(script);
   const { copy } = useSend(script);
   const [isTicked, showsPreview] = useSession(({ ticks, showScripts }) => [
@@ -58,7 +61,12 @@ export function ScriptButton({ script, onOpen }: ScriptButtonProps): ReactNode {
   const lack = describeLack(gaps);
 
   async function copyAtOnce(): Promise<void> {
-    const isSafe = isFinished(gaps) && !isStale(currentJob(session.read()));
+    const job = currentJob(session.read());
+    // With no field on the page, such a value could be the last customer's and nobody would know.
+    const hasUnseenValue = used.some(
+      (input) => !workflowInputs.includes(input) && typedValue(job.values, input.id),
+    );
+    const isSafe = isFinished(gaps) && !isStale(job) && !hasUnseenValue;
     if (!isSafe || !(await copy())) onOpen(script);
   }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { LongList, type LongListHandle } from '@/components/ui/long-list/long-list';
 import { space } from '@/constants/metrics';
-import type { Script } from '@/src/domains/library/library.types';
+import type { InputField, Script } from '@/src/domains/library/library.types';
 import type { Step } from '@/src/domains/workflows/workflow';
 import type { FieldChain } from '../../hooks/use-field-chain.hook';
 import { useSession } from '../../hooks/use-session.hook';
@@ -16,6 +16,7 @@ import { useStyles } from './step-list.styles';
 interface StepListProps {
   list: RefObject<LongListHandle | null>;
   steps: Step[];
+  inputs: readonly InputField[];
   chain: FieldChain;
   onOpenScript: (script: Script) => void;
 }
@@ -26,6 +27,7 @@ const kindOf = (step: Step): string => step.kind;
 export const StepList = memo(function StepList({
   list,
   steps,
+  inputs,
   chain,
   onOpenScript,
 }: StepListProps) {
@@ -49,11 +51,15 @@ export const StepList = memo(function StepList({
             {step.title}
           </AppText>
         )}
-        {step.kind === 'input' && <JobField input={step.input} chain={chain} />}
-        {step.kind === 'script' && <ScriptButton script={step.script} onOpen={onOpenScript} />}
+        {step.kind === 'input' && (
+          <JobField input={step.input} namesJob={step.input === inputs[0]} chain={chain} />
+        )}
+        {step.kind === 'script' && (
+          <ScriptButton script={step.script} workflowInputs={inputs} onOpen={onOpenScript} />
+        )}
       </View>
     ),
-    [styles, chain, onOpenScript],
+    [styles, inputs, chain, onOpenScript],
   );
 
   return (

@@ -1,4 +1,5 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
@@ -23,8 +24,9 @@ interface SortableStepsProps {
   onAction: OnStepAction;
 }
 
-// With no distance to cover first, the drag would claim every scroll and swipe.
-const DRAG_AFTER_DISTANCE = 20;
+// With no distance to cover first, the drag would claim every scroll and swipe. In a browser it
+// must be under the 15 at which the list's own gesture handler takes the pointer.
+const DRAG_AFTER_DISTANCE = Platform.OS === 'web' ? 10 : 20;
 // The drop is saved once the row has settled, so it settles quickly.
 const SETTLE = {
   stiffness: 900,
