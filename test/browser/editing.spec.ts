@@ -1,6 +1,6 @@
 import { buildLibrary, greetingLibrary } from '../helpers/build-library';
 import { generateLibrary } from '../helpers/generate-library';
-import { expect, test } from './helpers/app';
+import { driveApp, expect, test } from './helpers/app';
 
 const CURSORS = [
   ['at the start', ['Home'], 1, '{ETA}|a🛵b'],
@@ -107,4 +107,20 @@ test('a full quota says "Couldn\'t save", and leaves the form and the library wh
   await app.fill({ 'Customer Name': 'Dana' });
   await app.tap('Copy Greet');
   await app.expectClipboard('Hi Dana');
+});
+
+test('an out-of-date tab cannot write over a script that another tab saved', async ({
+  app,
+  context,
+}) => {
+  await app.open(greetingLibrary());
+  const other = driveApp(await context.newPage());
+  await other.open();
+  await other.tab('Scripts');
+  await other.submit('Add script', { 'Button title': 'Thanks', Content: 'Thank you!' });
+
+  await app.tab('Scripts');
+  await app.tap('Delete Greet', 'Delete');
+  await expect(app.text("Couldn't save")).toBeVisible();
+  expect(await app.stored('scripts')).toHaveLength(2);
 });

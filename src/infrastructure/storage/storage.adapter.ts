@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { protect } from './protect';
 import type { KeyValueStorage } from './storage.types';
+import { withTabGuard } from './with-tab-guard';
 
 const asyncStorage: KeyValueStorage = {
   get: (key) => AsyncStorage.getItem(key),
@@ -12,4 +13,7 @@ const asyncStorage: KeyValueStorage = {
   remove: (key) => AsyncStorage.removeItem(key),
 };
 
-export const deviceStorage: KeyValueStorage = protect(asyncStorage, Platform.OS);
+const protectedStorage = protect(asyncStorage, Platform.OS);
+
+export const deviceStorage: KeyValueStorage =
+  Platform.OS === 'web' ? withTabGuard(protectedStorage) : protectedStorage;
