@@ -1,5 +1,4 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { Platform } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 
@@ -8,8 +7,6 @@ export function toPaperTheme({ scheme, colors, radius, fontFamily }: Theme): MD3
   return {
     ...base,
     roundness: radius.md,
-    // A browser has no native driver, and would render each field on every animated frame.
-    animation: { scale: Platform.OS === 'web' ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: fontFamily.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),

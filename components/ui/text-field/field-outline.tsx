@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { MAX_FIELD_TEXT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/use-app-theme.hook';
@@ -11,6 +12,9 @@ interface FieldOutlineProps extends Pick<
   liftsLabel: boolean;
   needsAttention?: boolean;
 }
+
+// A browser has no native driver, and would render the label on every frame of its move.
+const LABEL_MOTION = Platform.select({ web: { animation: { scale: 0 } } });
 
 /**
  * Paper's outline and floating label. It never gets the text: with it, Paper would render and
@@ -27,6 +31,7 @@ export const FieldOutline = memo(function FieldOutline({
     <TextInput
       {...props}
       mode="outlined"
+      theme={LABEL_MOTION}
       value={liftsLabel ? ' ' : ''}
       maxFontSizeMultiplier={MAX_FIELD_TEXT_SCALE}
       outlineColor={needsAttention ? colors.warning : undefined}
