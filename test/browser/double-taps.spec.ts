@@ -61,3 +61,16 @@ test('a double tap in a filled field does not make its value the default', async
   await app.tap('Clear inputs', 'Clear');
   await expect(app.button('Dropped off')).toContainText('Drop Spot');
 });
+
+test('a double tap in the switcher finishes no job that was not meant', async ({ app, page }) => {
+  async function doubleTapEndOf(name) {
+    await app.button(name).click({ trial: true });
+    const { x, y, width, height } = await app.button(name).boundingBox();
+    await doubleTapAt(page, { x: x + width - 6, y: y + height / 2 });
+  }
+  await app.tap('Add job', 'Add job', 'Add job', 'Job 1');
+  await doubleTapEndOf('Finish Job 1');
+  await expect(app.button(/^Job \d$/)).toHaveCount(3);
+  await doubleTapEndOf('Job 3');
+  await expect(app.button('Finish Job 3')).toBeVisible();
+});

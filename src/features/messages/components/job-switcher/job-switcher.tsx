@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionRow } from '@/components/ui/action-row/action-row';
 import { AppText } from '@/components/ui/app-text/app-text';
+import { catchSecondTap } from '@/components/ui/double-tap-shield/double-tap-shield';
 import { IconAction } from '@/components/ui/icon-action/icon-action';
 import { Tappable } from '@/components/ui/tappable/tappable';
 import { useTextScale } from '@/hooks/use-screen-size.hook';
@@ -31,7 +32,14 @@ function JobTab({ jobId, position, takesHalfRow, firstInput }: JobTabProps): Rea
   const name = useSession((session) => jobName(openJobs(session)[position] ?? session, firstInput));
   const label = name || `Job ${position + 1}`;
 
+  // Either action moves Finish, and can put it under the finger.
+  function select(): void {
+    catchSecondTap();
+    void save((session) => switchJob(session, jobId));
+  }
+
   async function finish(): Promise<void> {
+    catchSecondTap();
     const job = currentJob(read());
     if (job.id !== jobId || !(await save((session) => finishJob(session, jobId)))) return;
     toasts.show({
@@ -43,12 +51,7 @@ function JobTab({ jobId, position, takesHalfRow, firstInput }: JobTabProps): Rea
 
   return (
     <View style={[styles.job, isCurrent && styles.currentJob, takesHalfRow && styles.halfRow]}>
-      <Tappable
-        label={label}
-        selected={isCurrent}
-        style={styles.name}
-        onPress={() => save((session) => switchJob(session, jobId))}
-      >
+      <Tappable label={label} selected={isCurrent} style={styles.name} onPress={select}>
         <AppText
           variant="label"
           color={isCurrent ? 'onPrimary' : 'text'}
