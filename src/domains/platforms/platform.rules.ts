@@ -3,8 +3,7 @@ import { MAX_LENGTH, requiredTextProblem, requireWithinLimit } from '../library/
 import { freeName, includesName, tidyName } from '../library/names';
 import { newRecord, requireRecord, updateRecord, without, withoutId } from '../library/records';
 import { refuseFieldErrors } from '../library/refusal';
-import { stepsOf } from '../workflows/workflow';
-import { appendItems } from '../workflows/workflow.rules';
+import { appendItems, itemsOf } from '../workflows/workflow.rules';
 
 function namesOf(platforms: readonly Platform[]): string[] {
   return platforms.map((platform) => platform.name);
@@ -59,8 +58,7 @@ export function renamePlatform(library: Library, id: string, typed: string): Lib
 export function duplicatePlatform(library: Library, id: string): Library {
   const { name } = requireRecord(library.platforms, id);
   const copy = newRecord({ name: freePlatformName(library, name, ' copy') });
-  const items = stepsOf(library, id).map((step) => step.item);
-  return appendItems(insertPlatform(library, copy), copy.id, items);
+  return appendItems(insertPlatform(library, copy), copy.id, itemsOf(library, id));
 }
 
 export function deletePlatform(library: Library, id: string): Library {

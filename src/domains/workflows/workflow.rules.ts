@@ -9,7 +9,7 @@ import { pointsAt, stepsOf } from './workflow';
 
 export type ItemContent = Pick<WorkflowItem, 'kind' | 'refId' | 'sectionTitle'>;
 
-function itemsOf(library: Library, platformId: string): WorkflowItem[] {
+export function itemsOf(library: Library, platformId: string): WorkflowItem[] {
   return stepsOf(library, platformId).map((step) => step.item);
 }
 

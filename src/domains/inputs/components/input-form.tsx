@@ -2,6 +2,7 @@ import { FormFrame } from '@/components/ui/form/form-frame';
 import { useForm } from '@/components/ui/form/use-form.hook';
 import { inPortal } from '@/components/ui/overlay/in-portal';
 import { TextField } from '@/components/ui/text-field/text-field';
+import { trimValue } from '../../jobs/values';
 import type { InputField } from '../../library/library.types';
 import { lengthCounter, MAX_COUNT, MAX_LENGTH } from '../../library/limits';
 import { tidyName } from '../../library/names';
@@ -46,7 +47,7 @@ export const InputForm = inPortal(function InputForm({ input, onClose }: InputFo
         label="Default value"
         autoCapitalize="none"
         help="Optional. Used in every job while the field is empty."
-        counter={lengthCounter(form.draft.defaultValue.trim(), MAX_LENGTH.value)}
+        counter={lengthCounter(trimValue(form.draft.defaultValue), MAX_LENGTH.value)}
       />
       <TextField
         {...form.field('choices')}

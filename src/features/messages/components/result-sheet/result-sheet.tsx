@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import type { InputField, Script } from '@/src/domains/library/library.types';
 import { isFinished, unknownTagWarning, type Message } from '@/src/domains/rendering/render';
 import { useFieldChain } from '../../hooks/use-field-chain.hook';
-import { useMessage, useUsedInputs } from '../../hooks/use-message.hook';
+import { useMessage } from '../../hooks/use-message.hook';
 import { useSend } from '../../hooks/use-send.hook';
 import { JobField } from '../job-field/job-field';
 import { MessageText } from '../message-text/message-text';
@@ -33,7 +33,6 @@ export const ResultSheet = inPortal(function ResultSheet({
 }: ResultSheetProps) {
   const styles = useStyles();
   const message = useMessage(script);
-  const used = useUsedInputs(script);
   const { copy, share } = useSend(script);
 
   // A field stays once it has appeared, or it would vanish at its first key.
@@ -41,7 +40,7 @@ export const ResultSheet = inPortal(function ResultSheet({
   const newlyMissing = message.missing.map(({ id }) => id).filter((id) => !askedIds.includes(id));
   if (newlyMissing.length > 0) setAskedIds([...askedIds, ...newlyMissing]);
 
-  const fields = used.filter(
+  const fields = message.used.filter(
     ({ id }) => askedIds.includes(id) || !workflowInputs.some((shown) => shown.id === id),
   );
   const chain = useFieldChain(fields);

@@ -10,7 +10,7 @@ import { typedValue } from '@/src/domains/jobs/values';
 import type { InputField, Script } from '@/src/domains/library/library.types';
 import { listFirst } from '@/src/domains/library/text';
 import { isFinished, type Gaps } from '@/src/domains/rendering/render';
-import { useGaps, useMessage, useUsedInputs } from '../../hooks/use-message.hook';
+import { useGaps, useMessage } from '../../hooks/use-message.hook';
 import { useSend } from '../../hooks/use-send.hook';
 import { useSession, useSessionAccess } from '../../hooks/use-session.hook';
 import { MessageText } from '../message-text/message-text';
@@ -51,7 +51,6 @@ export function ScriptButton({ script, workflowInputs, onOpen }: ScriptButtonPro
   const styles = useStyles();
   const id = useId();
   const session = useSessionAccess();
-  const used = useUsedInputs(script);
   const gaps = useGaps(script);
   const { copy } = useSend(script);
   const [isTicked, showsPreview] = useSession(({ ticks, showScripts }) => [
@@ -63,7 +62,7 @@ export function ScriptButton({ script, workflowInputs, onOpen }: ScriptButtonPro
   async function copyAtOnce(): Promise<void> {
     const job = currentJob(session.read());
     // With no field on the page, such a value could be the last customer's and nobody would know.
-    const hasUnseenValue = used.some(
+    const hasUnseenValue = gaps.used.some(
       (input) => !workflowInputs.includes(input) && typedValue(job.values, input.id),
     );
     const isSafe = isFinished(gaps) && !isStale(job) && !hasUnseenValue;
