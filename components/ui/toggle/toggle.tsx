@@ -25,7 +25,10 @@ export function Toggle({ label, value, onToggle }: ToggleProps): ReactNode {
       onPress={onToggle}
     >
       <View aria-hidden inert style={styles.picture}>
-        <Switch value={value} {...(!value && { trackColor: { false: colors.outline } })} />
+        <Switch
+          value={value}
+          {...(!value && { thumbColor: colors.quiet, trackColor: { false: colors.divider } })}
+        />
       </View>
       <AppText variant="help" style={styles.label}>
         {label}

@@ -20,6 +20,7 @@ export async function tour(app: App, page, inspect: (stop: string) => Promise<vo
   await app.open();
   await look('messages');
   await app.fill({ 'Customer Name': 'Dana' });
+  await lookAtOverlay('default-question', 'Save as default');
   await lookAtOverlay('sheet', 'On my way');
   await app.fill({ 'ETA minutes': '10' });
   await app.tap('Copy On my way');
@@ -57,8 +58,12 @@ export async function tour(app: App, page, inspect: (stop: string) => Promise<vo
   await look('script-editor');
   await lookAtOverlay('input-picker', 'Insert input');
   await app.tap('Cancel');
+  await app.fill({ 'Search scripts': 'zebra' });
+  await look('nothing-found');
   await app.tab('Workflow');
   await look('workflow');
+  await lookAtOverlay('section-form', 'Add section');
+  await lookAtOverlay('input-picker-empty', 'Add input');
   await lookAtOverlay('script-picker', 'Add script');
   await lookAtOverlay('item-options', 'Options for Every order');
   await app.tab('About');
@@ -74,4 +79,21 @@ export async function tour(app: App, page, inspect: (stop: string) => Promise<vo
     await app.tab(tab);
     await look(`${tab.toLowerCase()}-none`);
   }
+
+  await page.evaluate(() => localStorage.setItem('tw.v1.scripts', 'damaged'));
+  await page.reload();
+  await app.button('Carry on').waitFor();
+  await look('damage');
+  await page.evaluate(() => localStorage.setItem('tw.v1.meta', '{"schemaVersion":2}'));
+  await page.reload();
+  await app.heading('Update Tellstep').waitFor();
+  await look('newer-data');
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('The read failed');
+    };
+  });
+  await page.reload();
+  await app.button('Try again').waitFor();
+  await look('failed-read');
 }
